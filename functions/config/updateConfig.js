@@ -1,0 +1,47 @@
+import { configUpdatedSchema, resolveConfig } from '@vouchline/domain/config';
+import { findDocument } from '../lib/documents.js';
+import { InvalidArgumentError } from '../lib/errors.js';
+import { configReference } from './loadConfig.js';
+
+/** Drops each field that an event with a later timestamp has already set. */
+function selectNewerFields(data, fieldTimes, timestamp) {
+  return Object.fromEntries(
+    Object.entries(data).filter(([field]) => !fieldTimes[field] || timestamp >= fieldTimes[field]),
+  );
+}
+
+function buildMinimums(storedConfig, changes) {
+  const currency = changes.currency ?? storedConfig?.currency;
+  if (!currency) throw new InvalidArgumentError('data.currency', 'required_in_first_config');
+
+  const { minimumBond, minimumPayout } = { ...resolveConfig(storedConfig, currency), ...changes };
+  if (!minimumBond) throw new InvalidArgumentError('data.minimumBond', 'required_with_currency');
+  if (!minimumPayout)
+    throw new InvalidArgumentError('data.minimumPayout', 'required_with_currency');
+  return { [currency]: { minimumBond, minimumPayout } };
+}
+
+function buildShareRateHistory(storedConfig, changes, timestamp) {
+  const { shareRate, shareRateHistory } = resolveConfig(storedConfig);
+  const isReplaced = storedConfig && 'shareRate' in changes && changes.shareRate !== shareRate;
+  return isReplaced
+    ? [...shareRateHistory, { rate: shareRate, endedAt: timestamp }]
+    : shareRateHistory;
+}
+
+async function updateConfig({ transaction, data, timestamp }) {
+  const storedConfig = await findDocument(transaction, configReference);
+  const changes = selectNewerFields(data, storedConfig?.fieldTimes ?? {}, timestamp);
+  const { minimumBond, minimumPayout, ...settings } = changes;
+
+  const fieldTimes = Object.fromEntries(Object.keys(changes).map((field) => [field, timestamp]));
+  const update = {
+    ...settings,
+    minimumsByCurrency: buildMinimums(storedConfig, changes),
+    shareRateHistory: buildShareRateHistory(storedConfig, changes, timestamp),
+    fieldTimes: { ...storedConfig?.fieldTimes, ...fieldTimes },
+  };
+  transaction.set(configReference, update, { merge: true });
+}
+
+export const configUpdatedHandler = { schema: configUpdatedSchema, transact: updateConfig };

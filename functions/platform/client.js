@@ -1,0 +1,43 @@
+import { HttpsError } from 'firebase-functions/https';
+import { PLATFORM_API_TOKEN, PLATFORM_BASE_URL } from '../lib/params.js';
+
+// Below the app's 15 s timeout, so that the manager receives the server's error.
+const TIMEOUT_MS = 10_000;
+
+/** The platform did not answer with 2xx. Without `httpStatus`, the outcome is unknown. */
+export class PlatformError extends HttpsError {
+  constructor({ method, path, httpStatus, platformReason, cause }) {
+    super('unavailable', `platform request method=${method} failed with status=${httpStatus}`, {
+      reason: 'platform_unavailable',
+    });
+    Object.assign(this, { path, httpStatus, platformReason, cause });
+  }
+}
+
+/** Sends an authenticated request to `PLATFORM_BASE_URL`; redirects are not followed. */
+export async function fetchFromPlatform(method, path, { body, headers } = {}) {
+  const response = await fetch(`${PLATFORM_BASE_URL.value()}${path}`, {
+    method,
+    body,
+    headers: { authorization: `Bearer ${PLATFORM_API_TOKEN.value()}`, ...headers },
+    redirect: 'error',
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  }).catch((cause) => {
+    throw new PlatformError({ method, path, cause });
+  });
+  if (response.ok) return response;
+
+  const { reason } = await response.json().catch(() => ({}));
+  throw new PlatformError({ method, path, httpStatus: response.status, platformReason: reason });
+}
+
+/** Sends `payload` as JSON and returns the JSON reply. */
+export async function callPlatform(method, path, payload) {
+  const response = await fetchFromPlatform(method, path, {
+    body: payload && JSON.stringify(payload),
+    headers: { 'content-type': 'application/json' },
+  });
+  return response.json().catch((cause) => {
+    throw new PlatformError({ method, path, cause });
+  });
+}

@@ -1,0 +1,67 @@
+import { addMinutes } from 'date-fns';
+import { logger } from 'firebase-functions';
+import { Webhook } from 'standardwebhooks';
+import { firestore } from '../lib/firebase.js';
+import { processRecords } from '../lib/pagination.js';
+import { PLATFORM_WEBHOOK_SECRET } from '../lib/params.js';
+import { fetchFromPlatform } from './client.js';
+
+const MAX_RETRY_DELAY_MINUTES = 30;
+const GRPC_NOT_FOUND = 5;
+
+export const outbox = firestore.collection('outbox');
+
+function getNextAttemptTime(attemptCount, now) {
+  return addMinutes(now, Math.min(2 ** attemptCount, MAX_RETRY_DELAY_MINUTES));
+}
+
+/** Stores an event for the platform in the transaction that causes it. */
+export function enqueuePlatformEvent(transaction, { managerId, type, data }, now) {
+  transaction.create(outbox.doc(), {
+    managerId,
+    body: JSON.stringify({ type, timestamp: now, data: { managerId, ...data } }),
+    attemptCount: 0,
+    nextAttemptAt: getNextAttemptTime(0, now),
+  });
+}
+
+async function postEvent({ id, body }) {
+  // The receiver compares the signature's time with its own clock, so this is never the job's `now`.
+  const signedAt = new Date();
+  const headers = {
+    'content-type': 'application/json',
+    'webhook-id': id,
+    'webhook-timestamp': String(Math.floor(signedAt / 1000)),
+    'webhook-signature': new Webhook(PLATFORM_WEBHOOK_SECRET.value()).sign(id, signedAt, body),
+  };
+  const response = await fetchFromPlatform('POST', '/events', { body, headers });
+  await response.body?.cancel();
+}
+
+async function scheduleRetry({ id, attemptCount }, now) {
+  try {
+    await outbox.doc(id).update({
+      attemptCount: attemptCount + 1,
+      nextAttemptAt: getNextAttemptTime(attemptCount, now),
+    });
+  } catch (error) {
+    // A concurrent attempt has delivered and deleted the entry.
+    if (error.code !== GRPC_NOT_FOUND) throw error;
+  }
+}
+
+/** Delivers at least once; the platform deduplicates on `webhook-id`. */
+export async function deliverOutboxEntry(entry, now) {
+  try {
+    await postEvent(entry);
+  } catch (error) {
+    logger.warn(`delivery failed for outbox id=${entry.id}: ${error.message}`);
+    return scheduleRetry(entry, now);
+  }
+  await outbox.doc(entry.id).delete();
+}
+
+export function retryOutbox({ now }) {
+  const query = outbox.where('nextAttemptAt', '<=', now).orderBy('nextAttemptAt');
+  return processRecords(query, (entry) => deliverOutboxEntry(entry, now));
+}

@@ -1,0 +1,20 @@
+const NATIVE_MODULES = { testEnvironment: 'node', transform: {} };
+
+export default {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...NATIVE_MODULES,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{functions,dev}/**/__tests__/*.test.js'],
+    },
+    { ...NATIVE_MODULES, displayName: 'rules', testMatch: ['<rootDir>/tests/rules/*.test.js'] },
+    {
+      ...NATIVE_MODULES,
+      displayName: 'integration',
+      testMatch: ['<rootDir>/tests/integration/**/*.test.js'],
+      setupFiles: ['<rootDir>/tests/integration/support/environment.js'],
+      setupFilesAfterEnv: ['<rootDir>/tests/integration/support/teardown.js'],
+    },
+  ],
+};

@@ -1,0 +1,3 @@
+import { firestore } from '../../../functions/lib/firebase.js';
+
+afterAll(() => firestore.terminate());
