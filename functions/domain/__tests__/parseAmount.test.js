@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LANGUAGES } from '../languages.js';
 import { formatMoney, MAX_AMOUNT } from '../money.js';
 import { parseAmount } from '../parseAmount.js';
