@@ -11,6 +11,12 @@ export const PORTS = {
   smtp: 8025,
 };
 
+export const SIMULATOR_URL = `http://${LOOPBACK_HOST}:${PORTS.simulator}`;
+
+export function getFunctionsUrl(host = LOOPBACK_HOST) {
+  return `http://${host}:${PORTS.functions}/${PROJECT_ID}/${REGION}`;
+}
+
 /** Operations' settings of the local platform. */
 export const PLATFORM_CONFIG = {
   currency: 'NGN',

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { formatMoney } from '@vouchline/domain/money';
 import { addMinutes } from 'date-fns';
 
 const CHECKOUT_VALIDITY_MINUTES = 15;
@@ -44,6 +45,7 @@ export function createPayments(sendEvent) {
     const payment = {
       ...request,
       kind,
+      amountText: formatMoney(request.amount, { currency: request.currency, language: 'en' }),
       providerRef: `pay_${randomBytes(8).toString('hex')}`,
       status: 'pending',
       reason: null,

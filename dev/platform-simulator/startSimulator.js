@@ -9,10 +9,9 @@ import { createPlatformApi } from './platformApi.js';
 import { createPushService } from './pushService.js';
 import { startSmtpServer } from './smtpServer.js';
 
-function replyWithError(error, request, response, next) {
-  if (!(error instanceof ZodError)) {
-    return response.status(error.status ?? 500).json({ reason: error.message });
-  }
+function replyToInvalidInput(error, request, response, next) {
+  if (!(error instanceof ZodError)) return next(error);
+
   const [issue] = error.issues;
   response.status(400).json({ field: issue.path.join('.'), reason: issue.message });
 }
@@ -54,6 +53,6 @@ export async function startSimulator(options) {
   app.use('/expo', simulator.push.router);
   if (options.createRouter) app.use(options.createRouter(simulator));
   app.use(createPlatformApi({ ...simulator, apiToken, onPayoutCreated: options.onPayoutCreated }));
-  app.use(replyWithError);
+  app.use(replyToInvalidInput);
   return simulator;
 }

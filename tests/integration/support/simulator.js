@@ -32,11 +32,10 @@ export function useSimulator() {
   const simulator = {};
 
   beforeAll(async () => {
-    const { PLATFORM_BASE_URL, PLATFORM_API_TOKEN, PLATFORM_WEBHOOK_SECRET } = process.env;
     const options = {
-      port: Number(new URL(PLATFORM_BASE_URL).port),
-      apiToken: PLATFORM_API_TOKEN,
-      webhookSecret: PLATFORM_WEBHOOK_SECRET,
+      port: Number(new URL(process.env.PLATFORM_BASE_URL).port),
+      apiToken: process.env.PLATFORM_API_TOKEN,
+      webhookSecret: process.env.PLATFORM_WEBHOOK_SECRET,
       sendEvent,
     };
     Object.assign(simulator, await startSimulator(options));
