@@ -1,1 +1,3 @@
-export const memberEventHandlers = {};
+import { memberLimitChangedHandler } from './changeMemberLimit.js';
+
+export const memberEventHandlers = { 'member.limit_changed': memberLimitChangedHandler };

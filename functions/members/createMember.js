@@ -1,0 +1,51 @@
+import { getMemberLimit } from '@vouchline/domain/capacity';
+import { startOfSecond } from 'date-fns';
+import { collections } from '../lib/collections.js';
+import { startActivePeriod } from './applicants.js';
+import { countActiveMember, publishMember } from './membership.js';
+
+const INITIAL_PERFORMANCE = {
+  jobsCompleted: 0,
+  rejectedCount: 0,
+  memberCancelledCount: 0,
+  disputes: 0,
+  ratingSum: 0,
+  ratingCount: 0,
+  verifiedValue: 0,
+  earnedAmount: 0,
+  liveTaskCount: 0,
+  liveValue: 0,
+  completionRate: null,
+  avgRating: null,
+  isOverLimit: false,
+  isCompletionDropping: false,
+};
+
+/** Creates the active member of an approved request and returns their id. */
+export function createMember(transaction, { manager, bond, config, request, applicant }, now) {
+  const reference = collections.members.doc();
+  const fields = {
+    managerId: manager.id,
+    applicantId: request.applicantId,
+    requestId: request.id,
+    role: request.role,
+    name: request.legalName,
+    phone: request.phone,
+    status: 'active',
+    statusReason: null,
+    operatingLimit: getMemberLimit(bond, config),
+    limitChangedAt: null,
+    version: 1,
+    joinedAt: now,
+    lastActiveAt: now,
+    ...INITIAL_PERFORMANCE,
+  };
+  transaction.create(reference, fields);
+
+  const member = { ...fields, id: reference.id };
+  countActiveMember(transaction, { bond, member }, 1, now);
+  // The platform may send `assignedAt` in whole seconds, for a task assigned right after approval.
+  startActivePeriod(transaction, { applicant, manager, member }, startOfSecond(now));
+  publishMember(transaction, member, now);
+  return member.id;
+}
