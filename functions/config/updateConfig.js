@@ -1,4 +1,5 @@
 import { configUpdatedSchema, resolveConfig } from '@vouchline/domain/config';
+import { syncBondCapacity } from '../bonds/syncBondCapacity.js';
 import { findDocument } from '../lib/documents.js';
 import { InvalidArgumentError } from '../lib/errors.js';
 import { configReference } from './loadConfig.js';
@@ -44,4 +45,12 @@ async function updateConfig({ transaction, data, timestamp }) {
   transaction.set(configReference, update, { merge: true });
 }
 
-export const configUpdatedHandler = { schema: configUpdatedSchema, transact: updateConfig };
+async function applyConfigToBonds({ data, now }) {
+  if ('capacityPerUnit' in data) await syncBondCapacity({ now });
+}
+
+export const configUpdatedHandler = {
+  schema: configUpdatedSchema,
+  transact: updateConfig,
+  afterCommit: applyConfigToBonds,
+};

@@ -21,19 +21,22 @@ export function getCreditedAmount(earning) {
 }
 
 /**
- * Returns the leading `entries` (available, oldest first) that payouts cover in full.
- * `availableTotal` is the sum of all available entries; the part of it that the wallet no longer
- * holds has been paid out. A released bond therefore counts as paid out before any entry.
+ * `availableTotal` is the sum of the available entries. The part of it that the wallet no longer
+ * holds has been paid out, so a released bond counts as paid out before any entry.
  */
-export function selectCoveredEntries(entries, { wallet, availableTotal }) {
+export function getUnallocatedPayoutAmount(wallet, availableTotal) {
   const heldAmount = wallet.availableBalance + (wallet.pendingWithdrawal?.amount ?? 0);
-  let paidAmount = availableTotal - Math.max(0, heldAmount);
+  return Math.max(0, availableTotal - Math.max(0, heldAmount));
+}
 
+/** Returns the leading `entries`, given oldest first, that `paidAmount` covers in full. */
+export function selectCoveredEntries(entries, paidAmount) {
   const coveredEntries = [];
+  let remainingAmount = paidAmount;
   for (const entry of entries) {
-    if (paidAmount <= 0 || entry.amount > paidAmount) break;
+    if (remainingAmount === 0 || entry.amount > remainingAmount) break;
     coveredEntries.push(entry);
-    paidAmount -= entry.amount;
+    remainingAmount -= entry.amount;
   }
   return coveredEntries;
 }

@@ -1,3 +1,4 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { amountSchema, idSchema, normalizedTextSchema, TEXT_LIMITS } from './fields.js';
 import { MAX_AMOUNT } from './money.js';
@@ -25,14 +26,21 @@ export const linkPayoutAccountSchema = z.object({
     .regex(ACCOUNT_NUMBER_PATTERN, 'account_number_invalid'),
 });
 
-export const paymentResultSchema = z.object({
+export const paymentCompletedSchema = z.object({
+  transactionId: idSchema,
   status: z.enum(['succeeded', 'failed']),
   amount: amountSchema,
   providerRef: z.string().max(200).nullish(),
   reason: normalizedTextSchema.max(TEXT_LIMITS.maxReasonLength, 'reason_too_long').nullish(),
 });
 
-export const paymentCompletedSchema = paymentResultSchema.extend({ transactionId: idSchema });
+/** A mobile money account that is a phone number is sent in E.164, however it was typed. */
+export function formatAccountNumber(accountNumber, { provider, config }) {
+  if (provider.type !== 'mobile_money') return accountNumber;
+
+  const phoneNumber = parsePhoneNumberFromString(accountNumber, config.defaultCountry);
+  return phoneNumber?.isValid() ? phoneNumber.number : accountNumber;
+}
 
 export function maskAccountNumber(accountNumber) {
   return `••••${accountNumber.slice(-VISIBLE_DIGIT_COUNT)}`;

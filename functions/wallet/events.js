@@ -1,1 +1,3 @@
-export const walletEventHandlers = {};
+import { paymentCompletedHandler } from '../payments/settlePayment.js';
+
+export const walletEventHandlers = { 'payment.completed': paymentCompletedHandler };

@@ -1,3 +1,4 @@
+import { recordActivity } from '../lib/activity.js';
 import { collections } from '../lib/collections.js';
 import { toIncrements } from '../lib/documents.js';
 
@@ -27,4 +28,12 @@ export function createWalletTxn(transaction, { status = 'succeeded', ...fields }
 /** Increments the balances named in `deltas` and overwrites the other `fields`, without a read. */
 export function updateWallet(transaction, managerId, deltas, fields = {}) {
   transaction.update(collections.wallets.doc(managerId), { ...toIncrements(deltas), ...fields });
+}
+
+/** Logs an activity event that opens `walletTxn` and shows its unsigned amount. */
+export function recordTxnActivity(transaction, walletTxn, { type, params }, now) {
+  const { id, managerId, amount, memberId } = walletTxn;
+  const target = { type: 'transaction', id };
+  const event = { managerId, type, params: { amount: Math.abs(amount), ...params }, target };
+  recordActivity(transaction, { ...event, memberId }, now);
 }

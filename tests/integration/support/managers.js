@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PLATFORM_CONFIG } from '../../../dev/environment.js';
 import { callAction, sendEvent } from '../../../dev/server.js';
-import { collections } from '../../../functions/lib/collections.js';
+import { startBondCheckoutAction } from '../../../functions/bonds/startBondCheckout.js';
 import { auth } from '../../../functions/lib/firebase.js';
 import { createManagerAction } from '../../../functions/managers/createManager.js';
 
@@ -16,10 +16,22 @@ export async function createUnfundedManager() {
   return user.uid;
 }
 
-/** Returns the id of an active manager. */
+/** Records a pending top-up without calling the platform, and returns its transaction id. */
+export async function startTopUp(managerId, amount) {
+  const action = { ...startBondCheckoutAction, afterCommit: null };
+  const { transactionId } = await callAction(action, managerId, { amount });
+  return transactionId;
+}
+
+export async function topUpBond(managerId, amount) {
+  const transactionId = await startTopUp(managerId, amount);
+  const providerRef = `pay_${transactionId}`;
+  await sendEvent('payment.completed', { transactionId, status: 'succeeded', amount, providerRef });
+}
+
+/** Returns the id of an active manager. `amount` is at least the configured minimum bond. */
 export async function createFundedManager(amount = PLATFORM_CONFIG.minimumBond) {
   const managerId = await createUnfundedManager();
-  await collections.bonds.doc(managerId).update({ amount, status: 'active' });
-  await collections.managers.doc(managerId).update({ status: 'active' });
+  await topUpBond(managerId, amount);
   return managerId;
 }

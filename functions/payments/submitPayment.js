@@ -1,0 +1,50 @@
+import { collections } from '../lib/collections.js';
+import { loadDocument } from '../lib/documents.js';
+import { firestore } from '../lib/firebase.js';
+import { callPlatform } from '../platform/client.js';
+import { payoutTokens } from '../wallet/payoutTokens.js';
+import { isPlatformRefusal } from './refusal.js';
+import { applyPaymentResult } from './settlePayment.js';
+
+const CHECKOUT_RETURN_URL = 'vouchline://checkout';
+
+/**
+ * Returns the platform's reply, or null if the payment is already settled or the platform refuses
+ * it. Any other failure is thrown and leaves the payment pending.
+ */
+async function submitPayment(path, payment, fields, now) {
+  if (payment.status !== 'pending') return null;
+
+  const { id: transactionId, managerId } = payment;
+  const amount = Math.abs(payment.amount);
+  const { currency } = await loadDocument(firestore, collections.managers.doc(managerId));
+  const request = { transactionId, managerId, amount, currency, ...fields };
+  try {
+    return await callPlatform('POST', path, request);
+  } catch (error) {
+    if (!isPlatformRefusal(error)) throw error;
+
+    const reason = error.platformReason;
+    await applyPaymentResult({ transactionId, status: 'failed', amount, reason }, now);
+    return null;
+  }
+}
+
+/** Returns the checkout URL, or null if the top-up can no longer be paid. */
+export async function submitCheckout(topUp, now) {
+  const reply = await submitPayment('/checkouts', topUp, { returnUrl: CHECKOUT_RETURN_URL }, now);
+  if (!reply) return null;
+
+  const { checkoutUrl, providerRef } = reply;
+  await collections.walletTxns.doc(topUp.id).update({ checkoutUrl, providerRef });
+  return checkoutUrl;
+}
+
+/** Safe to repeat: the platform pays once per transaction id. */
+export async function submitPayout(withdrawal, now) {
+  const { payoutToken } = await loadDocument(firestore, payoutTokens.doc(withdrawal.managerId));
+  const reply = await submitPayment('/payouts', withdrawal, { payoutToken }, now);
+  if (!reply) return;
+
+  await collections.walletTxns.doc(withdrawal.id).update({ providerRef: reply.providerRef });
+}
