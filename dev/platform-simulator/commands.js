@@ -4,8 +4,10 @@ import { collections } from '../../functions/lib/collections.js';
 import { loadDocument } from '../../functions/lib/documents.js';
 import { firestore } from '../../functions/lib/firebase.js';
 import { buildRedemption } from './applicants.js';
+import { describeCluster, listManagers } from './clusterQueries.js';
 import { JOB_NAMES, runScheduledJobs } from './scheduledJobs.js';
 import { buildTask, buildTaskUpdate, toTaskEvent } from './tasks.js';
+import { advanceTaskTraffic } from './taskTraffic.js';
 
 const jobRunSchema = z.object({
   now: dateTimeSchema.default(() => new Date()),
@@ -53,6 +55,12 @@ function createEventCommands({ sendEvent }) {
 
 function createStateCommands({ inbox, events, payments, push }) {
   return {
+    listManagers,
+    describeCluster: async ({ managerId }) => ({
+      ...(await describeCluster(managerId)),
+      paymentControls: payments.getControls(managerId),
+      hasEventOutage: events.getOutage(),
+    }),
     listMessages: inbox.listMessages,
     listEvents: events.listEvents,
     listPayments: payments.listPayments,
@@ -73,5 +81,11 @@ function createStateCommands({ inbox, events, payments, push }) {
 
 /** The commands of the control API; docs/development.md describes each. */
 export function createCommands(simulator) {
-  return { ...createEventCommands(simulator), ...createStateCommands(simulator) };
+  const eventCommands = createEventCommands(simulator);
+  return {
+    ...eventCommands,
+    ...createStateCommands(simulator),
+    advanceTaskTraffic: ({ managerId }) =>
+      advanceTaskTraffic(managerId, { ...eventCommands, events: simulator.events }),
+  };
 }

@@ -4,7 +4,7 @@ import { getPublicHost } from '../environmentFiles.js';
 
 const PROOF_SUBJECTS = ['parcel', 'receipt'];
 
-/** The statuses that can follow each status. A rejection after `verified` is a dispute. */
+/** The statuses that can follow each status, the usual one first. A rejection after `verified` is a dispute. */
 export const NEXT_TASK_STATUSES = {
   assigned: ['in_progress', 'cancelled'],
   in_progress: ['proof_submitted', 'cancelled'],
@@ -52,5 +52,5 @@ export function buildTaskUpdate(task, { now = new Date(), ...changes }) {
 export function toTaskEvent(record, applicantId) {
   const { id, version, title, value, status, assignedAt, updatedAt, proofUrls, rating } = record;
   const task = { taskId: id, version, applicantId, title, value, status, assignedAt, updatedAt };
-  return { ...task, proofUrls, ...(rating && { rating }) };
+  return { ...task, proofUrls, rating };
 }

@@ -10,7 +10,6 @@
   --primary-tint: light-dark(#e2ede8, #1c3936);
   --on-primary: light-dark(#ffffff, #0d2522);
   --danger: light-dark(#a03636, #f2948a);
-  --danger-tint: light-dark(#fae6e2, #3d1e1b);
 }
 * {
   box-sizing: border-box;
