@@ -1,0 +1,59 @@
+import { collections } from '../../lib/collections.js';
+import { buildRangeQuery, countDocuments, streamRecords } from '../queries.js';
+
+const TASK_FIELDS = [
+  'statusChangedAt',
+  'assignedAt',
+  'title',
+  'memberName',
+  'status',
+  'value',
+  'rating',
+  'isDisputed',
+  'cancelledBy',
+  'reason',
+];
+
+function buildRow(task, { currency, formatAmount, formatLabel, formatTime }) {
+  return [
+    formatTime(task.statusChangedAt),
+    task.id,
+    task.title,
+    task.memberName,
+    formatLabel(`taskStatuses.${task.status}`),
+    formatAmount(task.value),
+    currency,
+    task.rating,
+    formatLabel(`booleans.${task.isDisputed}`),
+    task.cancelledBy && formatLabel(`cancellers.${task.cancelledBy}`),
+    task.reason,
+    formatTime(task.assignedAt),
+  ];
+}
+
+async function openRows(context) {
+  const query = buildRangeQuery(collections.tasks, 'statusChangedAt', context);
+  return {
+    expectedRowCount: await countDocuments(query),
+    rows: streamRecords(query.select(...TASK_FIELDS), (task) => buildRow(task, context)),
+  };
+}
+
+/** One row per task, on the day that it reached its status, as in the period totals. */
+export const activityReport = {
+  columns: [
+    'date',
+    'taskId',
+    'task',
+    'member',
+    'status',
+    'taskValue',
+    'currency',
+    'rating',
+    'isDisputed',
+    'cancelledBy',
+    'reason',
+    'assignedAt',
+  ],
+  openRows,
+};

@@ -1,0 +1,53 @@
+import { collections } from '../../lib/collections.js';
+import { buildRangeQuery, countDocuments, streamRecords } from '../queries.js';
+
+const EARNING_FIELDS = [
+  'createdAt',
+  'taskTitle',
+  'memberName',
+  'status',
+  'taskValue',
+  'shareRate',
+  'amount',
+];
+
+function buildRow(earning, { currency, formatAmount, formatLabel, formatPercent, formatTime }) {
+  const isReversed = earning.status === 'reversed';
+  return [
+    formatTime(earning.createdAt),
+    earning.id,
+    earning.taskTitle,
+    earning.memberName,
+    formatLabel(`earningStatuses.${earning.status}`),
+    formatAmount(earning.taskValue),
+    formatPercent(earning.shareRate),
+    formatAmount(isReversed ? 0 : earning.amount),
+    formatAmount(isReversed ? earning.amount : 0),
+    currency,
+  ];
+}
+
+async function openRows(context) {
+  const query = buildRangeQuery(collections.earnings, 'createdAt', context);
+  return {
+    expectedRowCount: await countDocuments(query),
+    rows: streamRecords(query.select(...EARNING_FIELDS), (earning) => buildRow(earning, context)),
+  };
+}
+
+/** Reversed amounts have their own column, so that `earnedAmount` sums to the period totals. */
+export const earningsReport = {
+  columns: [
+    'date',
+    'taskId',
+    'task',
+    'member',
+    'status',
+    'taskValue',
+    'shareRate',
+    'earnedAmount',
+    'reversedAmount',
+    'currency',
+  ],
+  openRows,
+};
