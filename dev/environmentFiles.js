@@ -32,8 +32,3 @@ export function writeEnvironmentFiles(host) {
     URL_SIGNING_SECRET: randomBytes(32).toString('hex'),
   });
 }
-
-/** Returns the `host` of the loaded environment files. */
-export function getPublicHost() {
-  return new URL(process.env.FUNCTIONS_BASE_URL).hostname;
-}

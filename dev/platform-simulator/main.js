@@ -1,7 +1,6 @@
 import '../loadEnvironment.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PLATFORM_CONFIG, PORTS } from '../environment.js';
-import { getPublicHost } from '../environmentFiles.js';
 import { createControlRouter } from './controlApi.js';
 import { sendSignedEvent } from './eventSender.js';
 import { startSimulator } from './startSimulator.js';
@@ -18,7 +17,7 @@ const { status, body } = await sendSignedEvent('config.updated', PLATFORM_CONFIG
 if (status !== 200) throw new Error(`config.updated got status=${status} reason=${body.reason}`);
 
 const simulator = await startSimulator({
-  publicHost: getPublicHost(),
+  publicHost: new URL(process.env.FUNCTIONS_BASE_URL).hostname,
   port: PORTS.simulator,
   smtpPort: PORTS.smtp,
   apiToken: process.env.PLATFORM_API_TOKEN,

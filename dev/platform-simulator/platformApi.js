@@ -71,7 +71,7 @@ function resolvePayoutAccount({ body }, response) {
 function serveFile(request, response) {
   const image = drawImage(request.path);
   if (!image) return response.status(404).json({ reason: 'not_found' });
-  response.set('access-control-allow-origin', '*').type('image/svg+xml').send(image);
+  response.type('image/svg+xml').send(image);
 }
 
 /** The endpoints that the server calls; see docs/platform-contract.md. */
@@ -86,10 +86,8 @@ export function createPlatformApi({ apiToken, inbox, events, ...paymentOptions }
     response.json({});
   }
 
-  // The app loads proof images directly, so they need no token.
   return express
     .Router()
-    .get('/files/proof/*path', serveFile)
     .use(requireBearerToken)
     .get('/files/*path', serveFile)
     .use(events.router)

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PORTS } from '../environment.js';
-import { getPublicHost } from '../environmentFiles.js';
+import { SIMULATOR_URL } from '../environment.js';
 
 const PROOF_SUBJECTS = ['parcel', 'receipt'];
 
@@ -35,7 +34,7 @@ export function buildTask({ now = new Date(), ...fields }) {
 
 /** Returns the data of the next `task.updated` event. */
 export function buildTaskUpdate(task, { now = new Date(), ...changes }) {
-  const filesUrl = `http://${getPublicHost()}:${PORTS.simulator}/files/proof`;
+  const filesUrl = `${SIMULATOR_URL}/files/proof`;
   const proofUrls = PROOF_SUBJECTS.map((subject) => `${filesUrl}/${subject}/${task.taskId}.svg`);
   const hasProof = ['proof_submitted', 'verified', 'rejected'].includes(changes.status);
   return {
