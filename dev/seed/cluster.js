@@ -60,6 +60,11 @@ export async function addRequest(managerId, options = {}) {
 /** Takes the options of `addRequest` and returns `{ memberId, applicantId, requestId }`. */
 export async function addMember(managerId, options = {}) {
   const { requestId, applicantId } = await addRequest(managerId, options);
-  const { memberId } = await callAction(approveRequestAction, managerId, { requestId }, options.now);
+  const { memberId } = await callAction(
+    approveRequestAction,
+    managerId,
+    { requestId },
+    options.now,
+  );
   return { memberId, applicantId, requestId };
 }

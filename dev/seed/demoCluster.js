@@ -15,7 +15,14 @@ import { PENDING_APPLICANTS, WEAK_MEMBER_NAME } from './demoPeople.js';
 import { runTask } from './tasks.js';
 
 const BOND_AMOUNT = 25_000_000;
-const RECENT_TASK_STATUSES = ['verified', 'verified', 'proof_submitted', 'in_progress', 'in_progress', 'assigned'];
+const RECENT_TASK_STATUSES = [
+  'verified',
+  'verified',
+  'proof_submitted',
+  'in_progress',
+  'in_progress',
+  'assigned',
+];
 
 async function seedClosedRequests(managerId, now) {
   const code = await createCode(managerId, { maxUses: 5, expiryDays: 14, now: subDays(now, 35) });
@@ -23,7 +30,11 @@ async function seedClosedRequests(managerId, now) {
   await addRequest(managerId, { ...lapsedApplicant, code, now: subDays(now, 33) });
 
   const declinedApplicant = { legalName: 'Peter Okon', kycResult: 'failed' };
-  const { requestId } = await addRequest(managerId, { ...declinedApplicant, code, now: subDays(now, 23) });
+  const { requestId } = await addRequest(managerId, {
+    ...declinedApplicant,
+    code,
+    now: subDays(now, 23),
+  });
   const reason = 'The selfie does not match the photo on the ID.';
   await callAction(declineRequestAction, managerId, { requestId, reason }, subDays(now, 22));
   await expireRequests({ now: subDays(now, 19) });

@@ -23,8 +23,36 @@ export const DEMO_MEMBERS = [
 ];
 
 export const PENDING_APPLICANTS = [
-  { legalName: 'Kunle Ajayi', role: 'rider', kycResult: 'verified', hoursAgo: 13 * 24 + 4, dob: '1989-11-02', idType: 'driver_licence' },
-  { legalName: 'Dayo Fashola', role: 'rider', kycResult: 'failed', hoursAgo: 50, dob: '1998-01-27', idType: 'national_id' },
-  { legalName: 'Zainab Bello', role: 'agent', kycResult: 'verified', hoursAgo: 5, dob: '1996-08-19', idType: 'passport' },
-  { legalName: 'Uche Anyanwu', role: 'rider', kycResult: 'pending', hoursAgo: 1, dob: '2000-04-05', idType: 'national_id' },
+  {
+    legalName: 'Kunle Ajayi',
+    role: 'rider',
+    kycResult: 'verified',
+    hoursAgo: 13 * 24 + 4,
+    dob: '1989-11-02',
+    idType: 'driver_licence',
+  },
+  {
+    legalName: 'Dayo Fashola',
+    role: 'rider',
+    kycResult: 'failed',
+    hoursAgo: 50,
+    dob: '1998-01-27',
+    idType: 'national_id',
+  },
+  {
+    legalName: 'Zainab Bello',
+    role: 'agent',
+    kycResult: 'verified',
+    hoursAgo: 5,
+    dob: '1996-08-19',
+    idType: 'passport',
+  },
+  {
+    legalName: 'Uche Anyanwu',
+    role: 'rider',
+    kycResult: 'pending',
+    hoursAgo: 1,
+    dob: '2000-04-05',
+    idType: 'national_id',
+  },
 ];
