@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_AMOUNT } from './money.js';
 
-// A schema message is an error code; the app translates it as `validation:<code>`.
+// A schema message is an error code; the app translates it as `errors.<code>`.
 
 export const TEXT_LIMITS = { minReasonLength: 10, maxReasonLength: 300, maxNameLength: 60 };
 

@@ -1,0 +1,51 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashFallback } from './components/CrashFallback';
+import { Toast } from './components/Toast';
+import { FONT_ASSETS } from './constants/fonts';
+import { useConnectivityObserver } from './hooks/useConnectivity';
+import { useLanguageObserver } from './hooks/useLanguage';
+import { ServicesContext, useServices } from './hooks/useServices';
+import { useSessionObserver, useUser } from './hooks/useSession';
+import { useIsDark } from './hooks/useTheme';
+import { RootNavigator } from './navigation/RootNavigator';
+
+preventAutoHideAsync();
+
+function AppContent() {
+  const { crashReporter } = useServices();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isDark = useIsDark();
+  const user = useUser();
+  useSessionObserver();
+  useConnectivityObserver();
+  useLanguageObserver();
+
+  const isReady = (areFontsLoaded || Boolean(fontError)) && user !== undefined;
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <ErrorBoundary FallbackComponent={CrashFallback} onError={crashReporter.recordError}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <RootNavigator />
+      <Toast />
+    </ErrorBoundary>
+  );
+}
+
+export function App({ services }) {
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider>
+        <AppContent />
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { SPACING } from '../constants/theme';
+
+/** `gap` is a key of SPACING. `isFlexible` fills the free space of the parent. */
+export function Column({ gap, align, isFlexible, style, ...props }) {
+  const layout = { gap: SPACING[gap], alignItems: align, flex: isFlexible ? 1 : undefined };
+  return <View style={[layout, style]} {...props} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', justify, isWrapping, style, ...props }) {
+  const layout = {
+    flexDirection: 'row',
+    justifyContent: justify,
+    flexWrap: isWrapping ? 'wrap' : 'nowrap',
+  };
+  return <Column gap={gap} align={align} style={[layout, style]} {...props} />;
+}

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { useColors } from '../hooks/useTheme';
+import { Column } from './Layout';
+import { QueryState } from './QueryState';
+import { GroupedRow } from './RowGroup';
+import { SkeletonRows } from './Skeleton';
+
+// Anchoring keeps rows still while the list is scrolled; at the top, a new first row is revealed.
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 24 };
+
+function getItemKey(item) {
+  return item.id;
+}
+
+function LoadingFooter() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <ActivityIndicator
+      aria-label={t('states.loading')}
+      color={colors.primary}
+      style={styles.footer}
+    />
+  );
+}
+
+/**
+ * A virtualized, paged list with the loading, error and empty states of `query`. `items` replaces
+ * `query.data` after filtering or sorting. `isGrouped` draws the rows as one card; otherwise each
+ * is its own. `renderItem` should return a memoized component.
+ */
+export function QueryList({
+  query,
+  items = query.data,
+  header,
+  emptyState,
+  skeleton = <SkeletonRows />,
+  isGrouped = false,
+  renderItem,
+  ...listProps
+}) {
+  function renderRow({ item, index }) {
+    if (!isGrouped) return <View style={styles.card}>{renderItem(item)}</View>;
+    return (
+      <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
+        {renderItem(item)}
+      </GroupedRow>
+    );
+  }
+
+  const headerElement = header && (
+    <Column gap="md" style={styles.header}>
+      {header}
+    </Column>
+  );
+
+  if (!items?.length) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stateContent}>
+        {headerElement}
+        <QueryState query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryState>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderRow}
+      ListHeaderComponent={headerElement}
+      ListFooterComponent={query.isLoadingMore && !query.isDisconnected ? LoadingFooter : null}
+      onEndReached={query.loadMore}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const CONTENT_PADDING = { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xl };
+
+const styles = StyleSheet.create({
+  content: CONTENT_PADDING,
+  stateContent: { ...CONTENT_PADDING, flexGrow: 1 },
+  header: { paddingBottom: SPACING.md },
+  card: { paddingBottom: SPACING.md },
+  footer: { padding: SPACING.lg },
+});

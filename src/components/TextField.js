@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import { useColors } from '../hooks/useTheme';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+/** `leading` and `trailing` render inside the border. Other props go to the TextInput. */
+export function TextField({ label, hint, error, leading, trailing, onBlur, style, ...inputProps }) {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.fieldBorder;
+  const borderColor = error ? colors.danger : validBorderColor;
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <Column gap="sm">
+      <Text variant="captionStrong" color="secondary">
+        {label}
+      </Text>
+      <Row style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={SIZES.maxFontScale}
+          placeholderTextColor={colors.secondary}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text },
+            style,
+          ]}
+          {...inputProps}
+        />
+        {trailing}
+      </Row>
+      {Boolean(error ?? hint) && (
+        <Text
+          variant="caption"
+          color={error ? 'danger' : 'secondary'}
+          role={error ? 'alert' : undefined}
+        >
+          {error ?? hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: 14, borderWidth: 1, borderRadius: RADII.field },
+  input: {
+    ...TEXT_STYLES.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.button - 2,
+    padding: 0,
+    // The border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+});

@@ -1,0 +1,14 @@
+export { default as activity } from './activity.json';
+export { default as bond } from './bond.json';
+export { default as codes } from './codes.json';
+export { default as earnings } from './earnings.json';
+export { default as home } from './home.json';
+export { default as live } from './live.json';
+export { default as members } from './members.json';
+export { default as reliability } from './reliability.json';
+export { default as reports } from './reports.json';
+export { default as requests } from './requests.json';
+export { default as settings } from './settings.json';
+export { default as shared } from './shared.json';
+export { default as signIn } from './signIn.json';
+export { default as wallet } from './wallet.json';

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function TopUpScreen() {
+  return <Screen title="TopUp" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function LiveTasksScreen() {
+  return <Screen title="LiveTasks" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function PayoutAccountScreen() {
+  return <Screen title="PayoutAccount" />;
+}

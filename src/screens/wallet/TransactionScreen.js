@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function TransactionScreen() {
+  return <Screen title="Transaction" />;
+}

@@ -1,0 +1,88 @@
+import { toRecord } from '@vouchline/domain/timestamps';
+import {
+  collection,
+  deleteDoc,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+
+// An offline listener does not fail; it reports `fromCache` as a metadata change.
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+function buildQuery(firestore, managerId, descriptor) {
+  return query(
+    collection(firestore, descriptor.collection),
+    where('managerId', '==', managerId),
+    ...(descriptor.where ?? []).map((filter) => where(...filter)),
+    ...(descriptor.orderBy ?? []).map((order) => orderBy(...order)),
+    ...(descriptor.limit ? [limit(descriptor.limit)] : []),
+  );
+}
+
+function readDocument(snapshot) {
+  return snapshot.exists() ? { ...toRecord(snapshot), receivedAt: new Date() } : null;
+}
+
+/** Converts only changed documents, so an unchanged row keeps its identity and is not rendered. */
+function createListReader() {
+  const recordsById = new Map();
+  return (snapshot) => {
+    for (const change of snapshot.docChanges()) {
+      if (change.type === 'removed') recordsById.delete(change.doc.id);
+      else recordsById.set(change.doc.id, readDocument(change.doc));
+    }
+    return snapshot.docs.map(({ id }) => recordsById.get(id));
+  };
+}
+
+export function createDatabaseService(firestore) {
+  const getManagerReference = (managerId) => doc(firestore, 'managers', managerId);
+  const getDeviceReference = (managerId, deviceId) =>
+    doc(firestore, 'devices', `${managerId}_${deviceId}`);
+
+  return {
+    /** `descriptor` is `{ collection, id }` or `{ collection, where, orderBy, limit }`. */
+    subscribe({ managerId, descriptor, onData, onDisconnect, onError }) {
+      const [target, readSnapshot] = descriptor.id
+        ? [doc(firestore, descriptor.collection, descriptor.id), readDocument]
+        : [buildQuery(firestore, managerId, descriptor), createListReader()];
+
+      function handleSnapshot(snapshot) {
+        const data = readSnapshot(snapshot);
+        // An offline cold start emits an empty snapshot; only a confirmed one may replace data.
+        if (snapshot.metadata.fromCache) onDisconnect();
+        else if (!snapshot.metadata.hasPendingWrites) onData(data);
+      }
+      return onSnapshot(target, LISTEN_OPTIONS, handleSnapshot, onError);
+    },
+
+    /** On React Native the SDK gets no online event, and its own backoff reaches 60 s. */
+    async reconnect() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    },
+
+    updateManager: (managerId, fields) => updateDoc(getManagerReference(managerId), fields),
+
+    markActivityRead: (managerId) =>
+      updateDoc(getManagerReference(managerId), { activityReadAt: serverTimestamp() }),
+
+    saveDevice: (managerId, device) =>
+      setDoc(getDeviceReference(managerId, device.deviceId), {
+        ...device,
+        managerId,
+        lastSeen: serverTimestamp(),
+      }),
+
+    deleteDevice: (managerId, deviceId) => deleteDoc(getDeviceReference(managerId, deviceId)),
+  };
+}

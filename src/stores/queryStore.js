@@ -1,0 +1,94 @@
+import throttle from 'lodash/throttle';
+import { create } from 'zustand';
+import { clearCache, readCacheEntry, writeCacheEntry } from './queryCache';
+import { startQueryListener } from './queryListener';
+
+const CACHE_WRITE_INTERVAL_MS = 2000;
+
+/**
+ * Maps a query key to `{ collection, data, syncedAt, isLive, errorCode, isCacheRead }`. `data` is
+ * undefined until the cache or the server supplies it.
+ */
+export const useQueryStore = create(() => ({}));
+
+const subscriptions = new Map();
+
+export function getQueryKey(managerId, descriptor) {
+  return `${managerId}:${JSON.stringify(descriptor)}`;
+}
+
+function updateEntry(key, fields) {
+  useQueryStore.setState((entries) => ({ [key]: { ...entries[key], ...fields } }));
+}
+
+function openSubscription(key, { database, managerId, descriptor, isCached }) {
+  let isOpen = true;
+  const saveEntry = throttle((entry) => writeCacheEntry(key, entry), CACHE_WRITE_INTERVAL_MS);
+
+  async function restoreEntry() {
+    const hasData = () => useQueryStore.getState()[key]?.data !== undefined;
+    const cachedEntry = hasData() ? null : await readCacheEntry(key);
+    if (isOpen) updateEntry(key, { ...(hasData() ? null : cachedEntry), isCacheRead: true });
+  }
+
+  function handleData(data) {
+    const syncedAt = new Date();
+    updateEntry(key, { data, syncedAt, isLive: true, errorCode: null });
+    if (isCached) saveEntry({ data, syncedAt });
+  }
+
+  updateEntry(key, { collection: descriptor.collection, errorCode: null });
+  restoreEntry();
+  const listener = startQueryListener({
+    database,
+    managerId,
+    descriptor,
+    onData: handleData,
+    onFailure: (errorCode) => updateEntry(key, { isLive: false, errorCode }),
+  });
+
+  function close() {
+    isOpen = false;
+    listener.stop();
+    saveEntry.flush();
+    updateEntry(key, isCached ? { isLive: false } : { isLive: false, data: undefined });
+    subscriptions.delete(key);
+  }
+  return { subscriberCount: 0, listener, close };
+}
+
+/** Shares one listener between the subscribers of a query. Returns the unsubscribe function. */
+export function subscribeToQuery(options) {
+  const key = getQueryKey(options.managerId, options.descriptor);
+  const subscription = subscriptions.get(key) ?? openSubscription(key, options);
+  subscriptions.set(key, subscription);
+  subscription.subscriberCount += 1;
+
+  return () => {
+    subscription.subscriberCount -= 1;
+    const isCurrent = subscriptions.get(key) === subscription;
+    if (isCurrent && subscription.subscriberCount === 0) subscription.close();
+  };
+}
+
+export function reconnectQueries(database) {
+  subscriptions.forEach(({ listener }) => listener.restartIfFailed());
+  return database.reconnect();
+}
+
+/** Stops every listener and removes all account data from memory and storage. */
+export function resetQueries() {
+  subscriptions.forEach(({ close }) => close());
+  useQueryStore.setState({}, true);
+  return clearCache();
+}
+
+/** Returns the record from any loaded list of `collection`. */
+export function findListedRecord(entries, collection, id) {
+  for (const entry of Object.values(entries)) {
+    if (entry.collection !== collection || !Array.isArray(entry.data)) continue;
+    const record = entry.data.find((item) => item.id === id);
+    if (record) return record;
+  }
+  return undefined;
+}

@@ -1,0 +1,102 @@
+import { formatMoney } from '@vouchline/domain/money';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import memoize from 'lodash/memoize';
+
+export const UNKNOWN_FIGURE = '—';
+
+const HIDDEN_AMOUNT = '••••';
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+const LOCALES = { en: 'en-GB', fr: 'fr-FR', sw: 'sw-KE' };
+
+const TIME = { hour: '2-digit', minute: '2-digit', hour12: false };
+
+const DATE_STYLES = {
+  time: TIME,
+  timeWithSeconds: { ...TIME, second: '2-digit' },
+  weekday: { weekday: 'short' },
+  weekdayTime: { weekday: 'short', ...TIME },
+  day: { day: 'numeric' },
+  shortDate: { day: 'numeric', month: 'short' },
+  mediumDate: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'long' },
+  longDate: { day: 'numeric', month: 'long', year: 'numeric' },
+  dateTime: { day: 'numeric', month: 'short', ...TIME },
+  longDateTime: { day: 'numeric', month: 'short', year: 'numeric', ...TIME },
+  shortMonth: { month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+};
+
+const joinArguments = (...values) => JSON.stringify(values);
+
+// Constructing an Intl formatter takes milliseconds on Hermes, and every row formats something.
+const getDateFormat = memoize(
+  (language, timeZone, style) =>
+    new Intl.DateTimeFormat(LOCALES[language], { ...DATE_STYLES[style], timeZone }),
+  joinArguments,
+);
+
+const getNumberFormat = memoize(
+  (language, options) => new Intl.NumberFormat(LOCALES[language], options),
+  joinArguments,
+);
+
+function formatDuration(t, minuteCount) {
+  if (minuteCount < MINUTES_PER_HOUR) return t('duration.minutes', { count: minuteCount });
+  if (minuteCount >= MINUTES_PER_DAY) {
+    return t('duration.days', { count: Math.floor(minuteCount / MINUTES_PER_DAY) });
+  }
+  return t('duration.hours', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+}
+
+export function createFormatters({ t, language, currency, timeZone, areAmountsHidden }) {
+  function formatNumber(value, options) {
+    return Number.isFinite(value)
+      ? getNumberFormat(language, options).format(value)
+      : UNKNOWN_FIGURE;
+  }
+
+  function formatCurrencyAmount(amount, options) {
+    if (!Number.isFinite(amount)) return UNKNOWN_FIGURE;
+    return formatMoney(amount, { currency, language, ...options });
+  }
+
+  return {
+    formatNumber,
+    formatMoney: formatCurrencyAmount,
+
+    /** Formats the manager's own money, which the "hide amounts" switch conceals. */
+    formatBalance: (amount, options) =>
+      areAmountsHidden ? HIDDEN_AMOUNT : formatCurrencyAmount(amount, options),
+
+    formatPercent: (rate, maximumFractionDigits = 0) =>
+      formatNumber(rate, { style: 'percent', maximumFractionDigits }),
+
+    formatRating: (rating) =>
+      formatNumber(rating, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
+
+    /** Formats an instant in the cluster's time zone. */
+    formatDate: (time, style = 'shortDate') =>
+      getDateFormat(language, timeZone, style).format(time),
+
+    /** Formats a `YYYY-MM-DD` string, which is the same day in every time zone. */
+    formatCalendarDate: (date, style = 'longDate') =>
+      getDateFormat(language, 'UTC', style).format(new Date(`${date}T12:00:00Z`)),
+
+    formatTimeAgo(time, now) {
+      const minuteCount = differenceInMinutes(now, time);
+      if (minuteCount < 1) return t('duration.justNow');
+      return t('duration.ago', { duration: formatDuration(t, minuteCount) });
+    },
+
+    /** Rounds to the nearest day above one day, so that a new 14-day code reads "14 days". */
+    formatTimeLeft(time, now) {
+      const minuteCount = Math.max(1, differenceInMinutes(time, now));
+      if (minuteCount < MINUTES_PER_DAY) return formatDuration(t, minuteCount);
+      return t('duration.days', { count: Math.round(minuteCount / MINUTES_PER_DAY) });
+    },
+
+    formatDuration: (minuteCount) => formatDuration(t, minuteCount),
+  };
+}
