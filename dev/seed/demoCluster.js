@@ -1,3 +1,4 @@
+import '../loadEnvironment.js';
 import { subDays, subHours, subMinutes } from 'date-fns';
 import { expireCodes } from '../../functions/codes/expireCodes.js';
 import { revokeClusterCodeAction } from '../../functions/codes/revokeClusterCode.js';

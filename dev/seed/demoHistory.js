@@ -1,3 +1,4 @@
+import '../loadEnvironment.js';
 import { addPeriods, getLocalDate } from '@vouchline/domain/periods';
 import { addMinutes } from 'date-fns';
 import { matureEarnings } from '../../functions/earnings/matureEarnings.js';
