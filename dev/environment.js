@@ -13,6 +13,11 @@ export const PORTS = {
 
 export const SIMULATOR_URL = `http://${LOOPBACK_HOST}:${PORTS.simulator}`;
 
+/** A service that a phone reaches at `host` must also accept connections on loopback. */
+export function getBindAddress(host) {
+  return host === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0';
+}
+
 export function getFunctionsUrl(host = LOOPBACK_HOST) {
   return `http://${host}:${PORTS.functions}/${PROJECT_ID}/${REGION}`;
 }

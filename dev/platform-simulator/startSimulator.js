@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import express from 'express';
 import { ZodError } from 'zod';
-import { LOOPBACK_HOST } from '../environment.js';
+import { getBindAddress, LOOPBACK_HOST } from '../environment.js';
 import { createEventReceiver } from './eventReceiver.js';
 import { createInbox } from './inbox.js';
 import { createPayments } from './payments.js';
@@ -26,7 +26,7 @@ function replyToInvalidInput(error, request, response, next) {
 export async function startSimulator(options) {
   const { publicHost = LOOPBACK_HOST, port = 0, smtpPort = 0, apiToken, sendEvent } = options;
   const app = express();
-  const server = app.listen(port, publicHost === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0');
+  const server = app.listen(port, getBindAddress(publicHost));
   await once(server, 'listening');
 
   const inbox = createInbox();
