@@ -1,0 +1,59 @@
+import { addDays } from 'date-fns';
+import { listRecords } from '../../dev/server.js';
+import { publishReliability } from '../../functions/tasks/publishReliability.js';
+import { configurePlatform, createFundedManager } from './support/managers.js';
+import { createActiveMember } from './support/members.js';
+import { createVerifiedTask, updateTask } from './support/tasks.js';
+
+const NOW = new Date('2026-06-01T09:00:00Z');
+
+let managerId, memberId, applicantId;
+
+beforeAll(() => configurePlatform());
+beforeEach(async () => {
+  managerId = await createFundedManager();
+  ({ memberId, applicantId } = await createActiveMember(managerId, { now: NOW }));
+  await Promise.all(Array.from({ length: 5 }, () => createVerifiedTask(applicantId, { now: NOW })));
+  await publishReliability({ now: NOW });
+});
+
+async function listPublishedScores() {
+  const events = (await listRecords('outbox', managerId)).map(({ body }) => JSON.parse(body));
+  return events
+    .filter(({ type }) => type === 'cluster.updated')
+    .map(({ data }) => data)
+    .sort((first, second) => first.version - second.version);
+}
+
+test('publishes the scores of the cluster and its members', async () => {
+  expect(await listPublishedScores()).toEqual([
+    {
+      managerId,
+      version: 1,
+      reliabilityScore: 100,
+      members: [{ memberId, applicantId, reliabilityScore: 100 }],
+    },
+  ]);
+});
+
+test('publishes nothing while the scores are unchanged', async () => {
+  await createVerifiedTask(applicantId, { now: NOW });
+  await publishReliability({ now: NOW });
+
+  expect(await listPublishedScores()).toHaveLength(1);
+});
+
+test('publishes a changed score', async () => {
+  await updateTask(applicantId, { status: 'rejected', now: NOW });
+  await publishReliability({ now: NOW });
+
+  expect((await listPublishedScores()).at(-1)).toMatchObject({ version: 2, reliabilityScore: 87 });
+});
+
+test("a day leaves the cluster's score after 30 days", async () => {
+  await publishReliability({ now: addDays(NOW, 29) });
+  expect(await listPublishedScores()).toHaveLength(1);
+
+  await publishReliability({ now: addDays(NOW, 30) });
+  expect((await listPublishedScores()).at(-1)).toMatchObject({ reliabilityScore: null });
+});
