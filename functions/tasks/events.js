@@ -1,10 +1,14 @@
 import { taskUpdatedSchema } from '@vouchline/domain/tasks';
+import { startOfMinute } from 'date-fns';
 import { refreshMemberFigures } from './refreshMemberFigures.js';
 import { updateTask } from './updateTask.js';
 
 async function refreshChangedMember({ data, result, now }) {
   if (!result.changedMember) return;
-  await refreshMemberFigures({ ...result.changedMember, assignedAt: data.assignedAt }, now);
+
+  // Truncated, so that a burst of assignments writes `lastActiveAt` once.
+  const assignedAt = startOfMinute(data.assignedAt);
+  await refreshMemberFigures({ ...result.changedMember, assignedAt }, now);
 }
 
 export const taskEventHandlers = {
