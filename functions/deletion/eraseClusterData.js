@@ -5,6 +5,7 @@ import { idempotencyKeys } from '../lib/idempotency.js';
 import { iteratePages, processRecords } from '../lib/pagination.js';
 import { applicants } from '../members/applicants.js';
 import { outbox } from '../platform/outbox.js';
+import { reportChunks } from '../reports/reportChunks.js';
 import { payoutTokens } from '../wallet/payoutTokens.js';
 
 // `activityEvents` is last, because a job that reads one of the others can append to it.
@@ -15,6 +16,7 @@ const DELETED_COLLECTIONS = [
   collections.members,
   collections.periodTotals,
   collections.reports,
+  reportChunks,
   collections.devices,
   payoutTokens,
   idempotencyKeys,

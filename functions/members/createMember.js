@@ -1,18 +1,12 @@
 import { getMemberLimit } from '@vouchline/domain/capacity';
+import { EMPTY_FIGURES } from '@vouchline/domain/taskFigures';
 import { startOfSecond } from 'date-fns';
 import { collections } from '../lib/collections.js';
 import { startActivePeriod } from './applicants.js';
 import { countActiveMember, publishMember } from './membership.js';
 
 const INITIAL_PERFORMANCE = {
-  jobsCompleted: 0,
-  rejectedCount: 0,
-  memberCancelledCount: 0,
-  disputes: 0,
-  ratingSum: 0,
-  ratingCount: 0,
-  verifiedValue: 0,
-  earnedAmount: 0,
+  ...EMPTY_FIGURES,
   liveTaskCount: 0,
   liveValue: 0,
   completionRate: null,

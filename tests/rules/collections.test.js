@@ -31,7 +31,9 @@ const SERVER_ONLY_COLLECTIONS = [
   'outbox',
   'payoutTokens',
   'processedEvents',
+  'publishedScores',
   'rateLimits',
+  'reportChunks',
   'sessionRevocations',
   'signInCodes',
 ];
