@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '../../src/App';
 import { createServices } from '../../src/services/createServices';
+import { usePreferenceStore } from '../../src/stores/preferenceStore';
 import { connectToEmulators } from './emulators';
 import { previewServices } from './preview';
 import { push } from './push';
@@ -12,6 +13,11 @@ const services = {
   push,
   ...(Platform.OS === 'web' && previewServices),
 };
+
+if (Platform.OS === 'web') {
+  // Applies a preference that is changed from outside the page, as the screenshot run does.
+  window.addEventListener('storage', () => usePreferenceStore.persist.rehydrate());
+}
 
 registerRootComponent(function Root() {
   return <App services={services} />;
