@@ -11,7 +11,7 @@ import { useConnectivityObserver } from './hooks/useConnectivity';
 import { useLanguageObserver } from './hooks/useLanguage';
 import { ServicesContext, useServices } from './hooks/useServices';
 import { useSessionObserver, useUser } from './hooks/useSession';
-import { useIsDark } from './hooks/useTheme';
+import { ColorSchemeContext, useIsDark, usePreferredColorScheme } from './hooks/useTheme';
 import { RootNavigator } from './navigation/RootNavigator';
 
 preventAutoHideAsync();
@@ -41,11 +41,14 @@ function AppContent() {
 }
 
 export function App({ services }) {
+  const colorScheme = usePreferredColorScheme();
   return (
     <ServicesContext value={services}>
-      <SafeAreaProvider>
-        <AppContent />
-      </SafeAreaProvider>
+      <ColorSchemeContext value={colorScheme}>
+        <SafeAreaProvider>
+          <AppContent />
+        </SafeAreaProvider>
+      </ColorSchemeContext>
     </ServicesContext>
   );
 }

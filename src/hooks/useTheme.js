@@ -1,11 +1,19 @@
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 import { COLORS, TONES } from '../constants/theme';
 import { usePreferenceStore } from '../stores/preferenceStore';
 
-export function useIsDark() {
+export const ColorSchemeContext = createContext('light');
+
+/** Resolves the appearance preference once, for the provider of ColorSchemeContext. */
+export function usePreferredColorScheme() {
   const appearance = usePreferenceStore((state) => state.appearance);
   const systemScheme = useColorScheme();
-  return (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  return appearance === 'system' ? systemScheme : appearance;
+}
+
+export function useIsDark() {
+  return use(ColorSchemeContext) === 'dark';
 }
 
 export function useColors() {
