@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { verifyCodeSchema } from '@vouchline/domain/signIn';
+import { collections } from '../lib/collections.js';
 import { auth } from '../lib/firebase.js';
 import { URL_SIGNING_SECRET } from '../lib/params.js';
 import { assertValidSession } from '../lib/session.js';
@@ -7,7 +8,12 @@ import { resolveRecipient } from './recipient.js';
 import { revokeAllSessions } from './revokeSessions.js';
 import { consumeSignInCode } from './signInCodes.js';
 
-/** Whoever registered an unconfirmed email may not own it, so they lose every way back in. */
+async function unlinkPayoutAccount(uid) {
+  const wallet = await collections.wallets.doc(uid).get();
+  if (wallet.exists) await wallet.ref.update({ payoutAccount: null });
+}
+
+/** The user who registered an unconfirmed email may not own it, and must keep no access. */
 async function resetCredentials({ uid, email, disabled }) {
   // Disabled meanwhile, so that a live session cannot set a new password before it is revoked.
   await auth.updateUser(uid, { disabled: true });
@@ -15,6 +21,7 @@ async function resetCredentials({ uid, email, disabled }) {
     const password = randomBytes(32).toString('base64url');
     await auth.updateUser(uid, { email, password, phoneNumber: null });
     await revokeAllSessions(uid);
+    await unlinkPayoutAccount(uid);
   } finally {
     await auth.updateUser(uid, { disabled });
   }

@@ -4,6 +4,7 @@ import { firestore } from '../lib/firebase.js';
 import { idempotencyKeys } from '../lib/idempotency.js';
 import { iteratePages, processRecords } from '../lib/pagination.js';
 import { applicants } from '../members/applicants.js';
+import { pushDeliveries } from '../notifications/expo.js';
 import { outbox } from '../platform/outbox.js';
 import { reportChunks } from '../reports/reportChunks.js';
 import { payoutTokens } from '../wallet/payoutTokens.js';
@@ -18,6 +19,7 @@ const DELETED_COLLECTIONS = [
   collections.reports,
   reportChunks,
   collections.devices,
+  pushDeliveries,
   payoutTokens,
   idempotencyKeys,
   outbox,

@@ -10,6 +10,7 @@ import {
   removeMemberAction,
   suspendMemberAction,
 } from '../../functions/members/changeMemberStatus.js';
+import { pushDeliveries } from '../../functions/notifications/expo.js';
 import { buildReport } from '../../functions/reports/buildReport.js';
 import { createReportAction } from '../../functions/reports/createReport.js';
 import { declineRequestAction } from '../../functions/requests/declineRequest.js';
@@ -37,6 +38,7 @@ const DECLINED_APPLICANT = { applicantId: 'applicant-declined', legalName: 'Yusu
 const TEXTS = {
   displayName: 'Amaka Obi',
   deviceName: 'Amaka’s phone',
+  pushToken: 'ExponentPushToken[amaka]',
   formerName: 'Kemi Maiden-Name',
   taskTitle: 'Deliver to 14 Allen Avenue',
   reason: 'Was seen with a customer’s parcel.',
@@ -75,6 +77,7 @@ async function createMemberHistory() {
 async function createAccountData() {
   await collections.managers.doc(managerId).update({ displayName: TEXTS.displayName });
   await collections.devices.doc(`${managerId}_phone`).set({ managerId, name: TEXTS.deviceName });
+  await pushDeliveries.add({ managerId, tickets: [{ pushToken: TEXTS.pushToken }] });
   await call(linkPayoutAccountAction, {
     providerCode: 'harbour-bank',
     accountNumber: '0123456789',

@@ -49,6 +49,15 @@ test('anyone else who confirms the email resets its credentials and sessions', a
   await expect(assertValidSession(buildSession(uid))).resolves.toBeUndefined();
 });
 
+test('anyone else who confirms the email does not inherit its payout account', async () => {
+  const { uid, verification } = await createPasswordAccount();
+  await collections.wallets.doc(uid).set({ payoutAccount: { maskedNumber: '••••6789' } });
+
+  await verifyCode(verification);
+
+  expect(await readRecord('wallets', uid)).toMatchObject({ payoutAccount: null });
+});
+
 test('a code for a confirmed email keeps the password', async () => {
   const { uid, passwordHash, verification } = await createPasswordAccount({ emailVerified: true });
 

@@ -32,6 +32,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'payoutTokens',
   'processedEvents',
   'publishedScores',
+  'pushDeliveries',
   'rateLimits',
   'reportChunks',
   'sessionRevocations',
