@@ -1,0 +1,65 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+import { RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import { useColors } from '../hooks/useTheme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+
+const MAX_QUERY_LENGTH = 120;
+
+/** `label` is both the placeholder and the accessible name. */
+export function SearchField({ label, value, onChangeText }) {
+  const { t } = useTranslation('members');
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = isFocused ? colors.primary : colors.fieldBorder;
+
+  return (
+    <Row style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
+      <Icon icon={Search} color="secondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.secondary}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={SIZES.maxFontScale}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          color="secondary"
+          label={t('search.clear')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingLeft: 14, paddingRight: SPACING.xs, borderWidth: 1, borderRadius: RADII.pill },
+  input: {
+    ...TEXT_STYLES.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    padding: 0,
+    // The border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

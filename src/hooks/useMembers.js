@@ -1,0 +1,49 @@
+import { usePagedQuery } from './usePagedQuery';
+import { useQuery } from './useQuery';
+import { useRecord } from './useRecord';
+
+export const TREND_WEEK_COUNT = 6;
+
+const DECISION_PAGE_SIZE = 10;
+const DECISION_TYPES = [
+  'request_approved',
+  'member_suspended',
+  'member_reinstated',
+  'member_removed',
+  'member_limit_changed',
+  'bond_penalized',
+];
+
+/** Subscribes to every member, so that search works offline. The rows are in no useful order. */
+export function useMemberList() {
+  return useQuery({ collection: 'members' });
+}
+
+export function useMember(memberId) {
+  return useRecord('members', memberId);
+}
+
+/** A week without a closed task has no record, so the result can reach further back. */
+export function useMemberWeeks(memberId) {
+  return useQuery({
+    collection: 'periodTotals',
+    where: [
+      ['memberId', '==', memberId],
+      ['period', '==', 'week'],
+    ],
+    orderBy: [['startDate', 'desc']],
+    limit: TREND_WEEK_COUNT,
+  });
+}
+
+export function useMemberDecisions(memberId) {
+  const descriptor = {
+    collection: 'activityEvents',
+    where: [
+      ['memberId', '==', memberId],
+      ['type', 'in', DECISION_TYPES],
+    ],
+    orderBy: [['createdAt', 'desc']],
+  };
+  return usePagedQuery(descriptor, DECISION_PAGE_SIZE);
+}
