@@ -46,6 +46,8 @@ export default defineConfig([
     },
   },
   { files: ['**/__tests__/**', 'tests/**'], languageOptions: { globals: globals.jest } },
+  // Outside the app, a function named `use…` is a test fixture, not a React hook.
+  { files: ['tests/{integration,http,stress}/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['index.js', 'functions/**'], rules: restrictImports(DEV_IMPORTS) },
   { files: ['functions/domain/**'], rules: restrictImports(DEV_IMPORTS, BARREL_IMPORTS) },
   { files: ['src/**'], rules: restrictImports(DEV_IMPORTS, FIREBASE_IMPORTS, BARREL_IMPORTS) },

@@ -9,6 +9,8 @@ export default {
       testMatch: ['<rootDir>/{functions,dev}/**/__tests__/*.test.js'],
     },
     { ...NATIVE_MODULES, displayName: 'rules', testMatch: ['<rootDir>/tests/rules/*.test.js'] },
+    { ...NATIVE_MODULES, displayName: 'http', testMatch: ['<rootDir>/tests/http/*.test.js'] },
+    { ...NATIVE_MODULES, displayName: 'release', testMatch: ['<rootDir>/tests/release/*.test.js'] },
     {
       ...NATIVE_MODULES,
       displayName: 'integration',
