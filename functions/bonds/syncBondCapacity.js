@@ -20,10 +20,9 @@ async function syncBonds(transaction, managerIds, now) {
   const bonds = await findRecords(collections.bonds);
 
   for (const [index, manager] of managers.entries()) {
-    // An erased manager leaves a bond record that no rule applies to.
-    if (!manager) continue;
     const bond = updateBond(transaction, bonds[index], { capacityPerUnit }, now);
-    restrictIfOverCapacity(transaction, { manager, bond }, now);
+    // The bond record outlasts an erased manager.
+    if (manager) restrictIfOverCapacity(transaction, { manager, bond }, now);
   }
 }
 

@@ -1,7 +1,7 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { amountSchema, idSchema, normalizedTextSchema, TEXT_LIMITS } from './fields.js';
 import { MAX_AMOUNT } from './money.js';
+import { parsePhoneNumber } from './signIn.js';
 
 const ACCOUNT_NUMBER_SEPARATORS = /[\s\u200b-\u200f\u202a-\u202e\u2010-\u2015()./-]/g;
 /** A domestic account number, a phone number or an IBAN. */
@@ -37,13 +37,11 @@ export const paymentCompletedSchema = z.object({
 /** A mobile money account that is a phone number is sent in E.164, however it was typed. */
 export function formatAccountNumber(accountNumber, { provider, config }) {
   if (provider.type !== 'mobile_money') return accountNumber;
-
-  const phoneNumber = parsePhoneNumberFromString(accountNumber, config.defaultCountry);
-  return phoneNumber?.isValid() ? phoneNumber.number : accountNumber;
+  return parsePhoneNumber(accountNumber, config.defaultCountry) ?? accountNumber;
 }
 
 export function maskAccountNumber(accountNumber) {
-  return `••••${accountNumber.slice(-VISIBLE_DIGIT_COUNT)}`;
+  return `•••• ${accountNumber.slice(-VISIBLE_DIGIT_COUNT)}`;
 }
 
 export function findPayoutProvider(config, providerCode) {
