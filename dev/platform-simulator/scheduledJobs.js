@@ -1,6 +1,8 @@
 import { syncBondCapacity } from '../../functions/bonds/syncBondCapacity.js';
 import { expireCodes } from '../../functions/codes/expireCodes.js';
+import { eraseDeletedManagers } from '../../functions/deletion/eraseDeletedManagers.js';
 import { matureEarnings } from '../../functions/earnings/matureEarnings.js';
+import { checkPushReceipts } from '../../functions/notifications/checkPushReceipts.js';
 import { reconcilePayments } from '../../functions/payments/reconcilePayments.js';
 import { retryOutbox } from '../../functions/platform/outbox.js';
 import { deleteExpiredReports } from '../../functions/reports/deleteExpiredReports.js';
@@ -13,7 +15,9 @@ import { refreshDroppingMembers } from '../../functions/tasks/refreshDroppingMem
 
 /** The emulators have no scheduler, so the simulator calls the handlers, in this order. */
 const SCHEDULED_JOBS = {
+  checkPushReceipts,
   deleteExpiredReports,
+  eraseDeletedManagers,
   eraseExpiredKycFields,
   expireCodes,
   expireRequests,

@@ -15,6 +15,7 @@ const MS_PER_HOUR = 3_600_000;
 
 const managerSelect = document.querySelector('#manager');
 let cluster = null;
+let newestManagerId = null;
 
 function renderList(id, rows) {
   renderRows(document.getElementById(id), rows, runAction);
@@ -49,9 +50,16 @@ function buildManagerOption({ id, displayName, email, phone }) {
   return { value: id, label: [displayName, phone ?? email].filter(Boolean).join(' · ') };
 }
 
+/** Selects an account as soon as it is created. `managers` is ordered newest first. */
+function renderManagers(managers) {
+  renderOptions(managerSelect, managers.map(buildManagerOption));
+  if (managers[0]?.id !== newestManagerId) managerSelect.selectedIndex = 0;
+  newestManagerId = managers[0]?.id;
+}
+
 async function refreshPage() {
   renderLog('messages', await sendCommand('listMessages'), buildMessageRow);
-  renderOptions(managerSelect, (await sendCommand('listManagers')).map(buildManagerOption));
+  renderManagers(await sendCommand('listManagers'));
   const managerId = managerSelect.value;
   if (!managerId) return;
 
