@@ -17,6 +17,7 @@ import { waitUntil } from './waitUntil.js';
 const TRAFFIC_INTERVAL_MS = 12_000;
 const JOB_INTERVAL_MS = 30_000;
 const EXPO_TIMEOUT_MS = 120_000;
+const EXPO_BANNER_DELAY_MS = 2000;
 
 const shutdown = new AbortController();
 const { signal } = shutdown;
@@ -63,6 +64,8 @@ async function repeatCommand(name, input, intervalMs) {
 async function runDemo(host) {
   const isExpoReady = () => fetch(`http://${host}:${PORTS.expo}/status`).catch(() => null);
   await waitUntil(isExpoReady, { description: 'Expo', timeoutMs: EXPO_TIMEOUT_MS, signal });
+  // Expo prints its QR code after it starts to listen, which would scroll the instructions away.
+  await sleep(EXPO_BANNER_DELAY_MS, null, { signal });
   console.log(formatInstructions(host));
 
   await Promise.all([
