@@ -19,7 +19,7 @@ const BATCH_ROW_COUNT = 500;
 const PROGRESS_ROW_COUNT = 10 * BATCH_ROW_COUNT;
 
 /**
- * `openRows(context)` returns `{ expectedRowCount, rows }`, where each row has one cell per column.
+ * `openRows(context)` returns `{ countRows, rows }`, where each row has one cell per column.
  * `rowCount` excludes `summaryRowCount` rows, so that it is 0 for an empty range.
  */
 const DEFINITIONS = {
@@ -66,8 +66,7 @@ async function writeReport(reference, report) {
   const context = await loadContext(report);
   const { language, formatLabel } = context;
   const { columns, summaryRowCount = 0, openRows } = DEFINITIONS[report.type];
-  const { expectedRowCount, rows } = await openRows(context);
-  await reference.update({ expectedRowCount });
+  const { countRows, rows } = await openRows(context);
 
   let rowCount = 0;
   async function* generateCsv() {
@@ -81,7 +80,12 @@ async function writeReport(reference, report) {
   }
 
   const storeContent = (buffers) => writeReportContent(report, buffers);
-  const chunkCount = await pipeline(generateCsv, createGzip(), storeContent, { signal });
+  const storeExpectedRowCount = async () =>
+    reference.update({ expectedRowCount: await countRows() });
+  const [chunkCount] = await Promise.all([
+    pipeline(generateCsv, createGzip(), storeContent, { signal }),
+    storeExpectedRowCount(),
+  ]);
   return { rowCount: rowCount - summaryRowCount, chunkCount };
 }
 

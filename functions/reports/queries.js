@@ -1,5 +1,3 @@
-import { toRecord } from '@vouchline/domain/timestamps';
-
 /** Selects the manager's documents whose `timeField` is in the report's range, oldest first. */
 export function buildRangeQuery(collection, timeField, { managerId, startTime, endTime }) {
   return collection
@@ -13,7 +11,10 @@ export async function countDocuments(query) {
   return (await query.count().get()).data().count;
 }
 
-/** Yields `mapRecord(record)` for each result, without holding the results in memory. */
-export async function* streamRecords(query, mapRecord) {
-  for await (const snapshot of query.stream()) yield mapRecord(toRecord(snapshot));
+/**
+ * Yields `mapDocument(data, id)` for each result, without holding the results in memory. `data`
+ * keeps its Firestore timestamps, because copying each document costs a tenth of the build time.
+ */
+export async function* streamDocuments(query, mapDocument) {
+  for await (const snapshot of query.stream()) yield mapDocument(snapshot.data(), snapshot.id);
 }

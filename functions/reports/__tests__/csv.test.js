@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { Timestamp } from 'firebase-admin/firestore';
 import { createCellFormatter, formatCsv } from '../csv.js';
 
 test.each(['=2+3', '+2+3', '-2+3', '@SUM(A1)'])('the formula %s stays text', (name) => {
@@ -25,4 +26,14 @@ test.each([
   ['KWD', 1.999],
 ])('1999 minor units of %s are %d major units', (currency, expected) => {
   expect(createCellFormatter({ currency }).formatAmount(1999)).toBe(expected);
+});
+
+test.each([
+  ['2026-03-31T21:30:00Z', 'Africa/Nairobi', '2026-04-01 00:30:00'],
+  ['2026-03-29T00:59:59Z', 'Europe/Paris', '2026-03-29 01:59:59'],
+  ['2026-03-29T01:00:00Z', 'Europe/Paris', '2026-03-29 03:00:00'],
+])('%s in %s is %s', (time, timeZone, expected) => {
+  const timestamp = Timestamp.fromDate(new Date(time));
+
+  expect(createCellFormatter({ timeZone }).formatTime(timestamp)).toBe(expected);
 });

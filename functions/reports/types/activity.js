@@ -1,5 +1,5 @@
 import { collections } from '../../lib/collections.js';
-import { buildRangeQuery, countDocuments, streamRecords } from '../queries.js';
+import { buildRangeQuery, countDocuments, streamDocuments } from '../queries.js';
 
 const TASK_FIELDS = [
   'statusChangedAt',
@@ -14,10 +14,10 @@ const TASK_FIELDS = [
   'reason',
 ];
 
-function buildRow(task, { currency, formatAmount, formatLabel, formatTime }) {
+function buildRow(task, id, { currency, formatAmount, formatLabel, formatTime }) {
   return [
     formatTime(task.statusChangedAt),
-    task.id,
+    id,
     task.title,
     task.memberName,
     formatLabel(`taskStatuses.${task.status}`),
@@ -31,11 +31,11 @@ function buildRow(task, { currency, formatAmount, formatLabel, formatTime }) {
   ];
 }
 
-async function openRows(context) {
+function openRows(context) {
   const query = buildRangeQuery(collections.tasks, 'statusChangedAt', context);
   return {
-    expectedRowCount: await countDocuments(query),
-    rows: streamRecords(query.select(...TASK_FIELDS), (task) => buildRow(task, context)),
+    countRows: () => countDocuments(query),
+    rows: streamDocuments(query.select(...TASK_FIELDS), (task, id) => buildRow(task, id, context)),
   };
 }
 

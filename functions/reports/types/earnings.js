@@ -1,5 +1,5 @@
 import { collections } from '../../lib/collections.js';
-import { buildRangeQuery, countDocuments, streamRecords } from '../queries.js';
+import { buildRangeQuery, countDocuments, streamDocuments } from '../queries.js';
 
 const EARNING_FIELDS = [
   'createdAt',
@@ -11,11 +11,11 @@ const EARNING_FIELDS = [
   'amount',
 ];
 
-function buildRow(earning, { currency, formatAmount, formatLabel, formatPercent, formatTime }) {
+function buildRow(earning, id, { currency, formatAmount, formatLabel, formatPercent, formatTime }) {
   const isReversed = earning.status === 'reversed';
   return [
     formatTime(earning.createdAt),
-    earning.id,
+    id,
     earning.taskTitle,
     earning.memberName,
     formatLabel(`earningStatuses.${earning.status}`),
@@ -27,11 +27,13 @@ function buildRow(earning, { currency, formatAmount, formatLabel, formatPercent,
   ];
 }
 
-async function openRows(context) {
+function openRows(context) {
   const query = buildRangeQuery(collections.earnings, 'createdAt', context);
   return {
-    expectedRowCount: await countDocuments(query),
-    rows: streamRecords(query.select(...EARNING_FIELDS), (earning) => buildRow(earning, context)),
+    countRows: () => countDocuments(query),
+    rows: streamDocuments(query.select(...EARNING_FIELDS), (earning, id) =>
+      buildRow(earning, id, context),
+    ),
   };
 }
 

@@ -59,14 +59,14 @@ function buildRow(member, figures, { currency, formatAmount, formatLabel, format
 
 async function openRows(context) {
   const figuresByMember = await sumFiguresByMember(context);
-  if (figuresByMember.size === 0) return { expectedRowCount: 0, rows: [] };
+  if (figuresByMember.size === 0) return { countRows: () => 0, rows: [] };
 
   const references = [...figuresByMember.keys()].map((id) => collections.members.doc(id));
   const members = await loadDocuments(firestore, references);
   const collator = new Intl.Collator(context.language);
   members.sort((first, second) => collator.compare(first.name, second.name));
   const rows = members.map((member) => buildRow(member, figuresByMember.get(member.id), context));
-  return { expectedRowCount: rows.length, rows };
+  return { countRows: () => rows.length, rows };
 }
 
 /** One row per member who closed a task in the range. */

@@ -1,6 +1,6 @@
 import { AggregateField } from 'firebase-admin/firestore';
 import { collections } from '../../lib/collections.js';
-import { buildRangeQuery, countDocuments, streamRecords } from '../queries.js';
+import { buildRangeQuery, countDocuments, streamDocuments } from '../queries.js';
 
 // Top-ups and penalties move the bond only. A withdrawal reserves its amount while it is pending.
 const BALANCE_TYPES = ['earning_credit', 'bond_release', 'reversal', 'withdrawal'];
@@ -40,7 +40,7 @@ function buildRow(cells, balance, { currency, formatAmount }) {
   return COLUMNS.map((column) => row[column]);
 }
 
-function buildTxnCells(txn, { formatAmount, formatLabel, formatTime }) {
+function buildTxnCells(txn, id, { formatAmount, formatLabel, formatTime }) {
   return {
     date: formatTime(txn.createdAt),
     type: formatLabel(`txnTypes.${txn.type}`),
@@ -48,7 +48,7 @@ function buildTxnCells(txn, { formatAmount, formatLabel, formatTime }) {
     task: txn.taskTitle,
     member: txn.memberName,
     reason: txn.reason,
-    reference: txn.providerRef ?? txn.taskId ?? txn.id,
+    reference: txn.providerRef ?? txn.taskId ?? id,
     amount: formatAmount(txn.amount),
     balanceChange: formatAmount(getBalanceChange(txn)),
   };
@@ -58,16 +58,16 @@ async function* generateRows(query, context) {
   const { from, to, formatLabel } = context;
   let balance = await loadOpeningBalance(context);
   yield buildRow({ date: from, type: formatLabel('openingBalance') }, balance, context);
-  yield* streamRecords(query, (txn) => {
+  yield* streamDocuments(query, (txn, id) => {
     balance += getBalanceChange(txn);
-    return buildRow(buildTxnCells(txn, context), balance, context);
+    return buildRow(buildTxnCells(txn, id, context), balance, context);
   });
   yield buildRow({ date: to, type: formatLabel('closingBalance') }, balance, context);
 }
 
-async function openRows(context) {
+function openRows(context) {
   const query = buildRangeQuery(collections.walletTxns, 'createdAt', context);
-  return { expectedRowCount: await countDocuments(query), rows: generateRows(query, context) };
+  return { countRows: () => countDocuments(query), rows: generateRows(query, context) };
 }
 
 /** One row per wallet transaction, between the opening and the closing available balance. */
