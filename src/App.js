@@ -11,6 +11,7 @@ import { useConnectivityObserver } from './hooks/useConnectivity';
 import { useLanguageObserver } from './hooks/useLanguage';
 import { ServicesContext, useServices } from './hooks/useServices';
 import { useSessionObserver, useUser } from './hooks/useSession';
+import { useSignOutCleanup } from './hooks/useSignOut';
 import { ColorSchemeContext, useIsDark, usePreferredColorScheme } from './hooks/useTheme';
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -22,6 +23,7 @@ function AppContent() {
   const isDark = useIsDark();
   const user = useUser();
   useSessionObserver();
+  useSignOutCleanup();
   useConnectivityObserver();
   useLanguageObserver();
 

@@ -6,6 +6,7 @@ import { useColors } from '../hooks/useTheme';
 import { Column } from './Layout';
 import { QueryState } from './QueryState';
 import { GroupedRow } from './RowGroup';
+import { SectionLabel } from './SectionLabel';
 import { SkeletonRows } from './Skeleton';
 
 // Anchoring keeps rows still while the list is scrolled; at the top, a new first row is revealed.
@@ -29,8 +30,9 @@ function LoadingFooter() {
 
 /**
  * A virtualized, paged list with the loading, error and empty states of `query`. `items` replaces
- * `query.data` after filtering or sorting. `isGrouped` draws the rows as one card; otherwise each
- * is its own. `renderItem` should return a memoized component.
+ * `query.data` after filtering or sorting. `isGrouped` draws the rows as one card, or as one card
+ * per `getSectionTitle(item)`; otherwise each row is its own card.
+ * `renderItem` should return a memoized component.
  */
 export function QueryList({
   query,
@@ -39,15 +41,24 @@ export function QueryList({
   emptyState,
   skeleton = <SkeletonRows />,
   isGrouped = false,
+  getSectionTitle,
   renderItem,
   ...listProps
 }) {
   function renderRow({ item, index }) {
     if (!isGrouped) return <View style={styles.card}>{renderItem(item)}</View>;
+
+    const sectionTitle = getSectionTitle?.(item);
+    const isInSection = (other) => Boolean(other) && getSectionTitle?.(other) === sectionTitle;
+    const isFirst = !isInSection(items[index - 1]);
+    const isLast = !isInSection(items[index + 1]);
     return (
-      <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
-        {renderItem(item)}
-      </GroupedRow>
+      <Column gap="md" style={isLast && styles.card}>
+        {isFirst && sectionTitle && <SectionLabel>{sectionTitle}</SectionLabel>}
+        <GroupedRow isFirst={isFirst} isLast={isLast}>
+          {renderItem(item)}
+        </GroupedRow>
+      </Column>
     );
   }
 

@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { i18n } from '../../src/i18n';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';
 import { usePreferenceStore } from '../../src/stores/preferenceStore';
+import { usePushStore } from '../../src/stores/pushStore';
 import { resetQueries } from '../../src/stores/queryStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { useToastStore } from '../../src/stores/toastStore';
@@ -19,7 +20,13 @@ i18n.options.parseMissingKeyHandler = (key) => {
   throw new Error(`translation key=${key} is missing`);
 };
 
-const STORES = [useConnectivityStore, usePreferenceStore, useSessionStore, useToastStore];
+const STORES = [
+  useConnectivityStore,
+  usePreferenceStore,
+  usePushStore,
+  useSessionStore,
+  useToastStore,
+];
 
 beforeEach(() =>
   act(async () => {
