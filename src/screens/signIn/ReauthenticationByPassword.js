@@ -5,11 +5,9 @@ import { MutationButton } from '../../components/MutationButton';
 import { Text } from '../../components/Text';
 import { useMutation } from '../../hooks/useMutation';
 import { useServices } from '../../hooks/useServices';
+import { isCredentialMismatch } from './credentialErrors';
 import { currentPasswordFormSchema } from './formSchemas';
 import { PasswordField } from './PasswordField';
-
-// Firebase reports the first with email enumeration protection, and the second without it.
-const WRONG_PASSWORD_REASONS = ['invalid_credential', 'wrong_password'];
 
 export function ReauthenticationByPassword({ email, onConfirmed }) {
   const { t } = useTranslation('signIn');
@@ -23,7 +21,7 @@ export function ReauthenticationByPassword({ email, onConfirmed }) {
   const submitForm = handleSubmit(async ({ password }) => {
     const { isSuccess, error } = await reauthentication.run(password);
     if (isSuccess) onConfirmed();
-    if (WRONG_PASSWORD_REASONS.includes(error?.reason)) {
+    if (isCredentialMismatch(error)) {
       reauthentication.reset();
       setError('password', { message: 'password_incorrect' });
     }

@@ -1,0 +1,17 @@
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+
+/** Confirms a step that needs no network. Other props go to the confirming Button. */
+export function DecisionSheet({ title, body, cancelLabel, onClose, ...buttonProps }) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text color="secondary">{body}</Text>
+      <Column gap="xs">
+        <Button variant="danger" {...buttonProps} />
+        <Button variant="plain" label={cancelLabel} onPress={onClose} />
+      </Column>
+    </Sheet>
+  );
+}
