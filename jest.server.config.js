@@ -16,7 +16,10 @@ export default {
       displayName: 'integration',
       testMatch: ['<rootDir>/tests/integration/**/*.test.js'],
       setupFiles: ['<rootDir>/tests/integration/support/environment.js'],
-      setupFilesAfterEnv: ['<rootDir>/tests/integration/support/teardown.js'],
+      setupFilesAfterEnv: [
+        '<rootDir>/tests/integration/support/indexCheck.js',
+        '<rootDir>/tests/integration/support/teardown.js',
+      ],
     },
   ],
 };

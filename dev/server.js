@@ -5,6 +5,10 @@ import { executeAction } from '../functions/lib/action.js';
 import { firestore } from '../functions/lib/firebase.js';
 import { processPlatformEvent } from '../functions/platform/processEvent.js';
 
+if (!process.env.FIRESTORE_EMULATOR_HOST) {
+  throw new Error('FIRESTORE_EMULATOR_HOST is not set; import dev/loadEnvironment.js first');
+}
+
 export function callAction(action, managerId, input = {}, now = new Date()) {
   const data = { idempotencyKey: randomUUID(), ...input };
   return executeAction(action, { managerId, data, now });

@@ -3,6 +3,7 @@ export * from './bonds/index.js';
 export * from './codes/index.js';
 export * from './deletion/index.js';
 export * from './earnings/index.js';
+export * from './files/index.js';
 export * from './managers/index.js';
 export * from './members/index.js';
 export * from './notifications/index.js';

@@ -7,6 +7,7 @@ import { applicants } from '../members/applicants.js';
 import { pushDeliveries } from '../notifications/expo.js';
 import { outbox } from '../platform/outbox.js';
 import { reportChunks } from '../reports/reportChunks.js';
+import { publishedScores } from '../tasks/publishReliability.js';
 import { payoutTokens } from '../wallet/payoutTokens.js';
 
 // `activityEvents` is last, because a job that reads one of the others can append to it.
@@ -20,6 +21,7 @@ const DELETED_COLLECTIONS = [
   reportChunks,
   collections.devices,
   pushDeliveries,
+  publishedScores,
   payoutTokens,
   idempotencyKeys,
   outbox,

@@ -7,7 +7,8 @@ import { walletEventHandlers } from '../wallet/events.js';
 
 /**
  * Maps an event type to `{ schema, transact, afterCommit? }`. `transact` runs once per event id and
- * returns the reply body. `afterCommit` also runs on a repeat, so it must be idempotent.
+ * returns the reply body. `afterCommit` receives that as `result` and may return another body; it
+ * also runs on a repeat, so it must be idempotent.
  */
 export const EVENT_HANDLERS = {
   'config.updated': configUpdatedHandler,

@@ -23,29 +23,37 @@ const eventSchema = z.discriminatedUnion(
   ),
 );
 
-/** Returns the stored reply of `eventId`, or stores the reply of `transact` with its writes. */
-function replyOnce(eventId, now, transact) {
+/**
+ * Stores the reply of `transact` with its writes. A repeated `eventId` fails the whole transaction
+ * at `create` and gets the stored reply, so that a new event costs no read for deduplication.
+ */
+async function replyOnce(eventId, now, transact) {
   const reference = processedEvents.doc(computeHash(eventId));
-  return firestore.runTransaction(async (transaction) => {
-    const processedEvent = await findDocument(transaction, reference);
-    if (processedEvent) return processedEvent.reply;
-
-    const reply = await transact(transaction);
-    transaction.create(reference, { reply, deleteAt: addDays(now, RETENTION_DAYS) });
-    return reply;
-  });
+  try {
+    return await firestore.runTransaction(async (transaction) => {
+      const reply = await transact(transaction);
+      transaction.create(reference, { reply, deleteAt: addDays(now, RETENTION_DAYS) });
+      return reply;
+    });
+  } catch (error) {
+    const processedEvent = await findDocument(firestore, reference);
+    if (!processedEvent) throw error;
+    return processedEvent.reply;
+  }
 }
 
 async function applyEvent(eventId, { type, timestamp, data }, now) {
   const handler = EVENT_HANDLERS[type];
-  const context = { eventId, data, timestamp, now };
+  const context = { data, timestamp, now };
 
   const reply = await replyOnce(eventId, now, async (transaction) => {
     const result = await handler.transact({ ...context, transaction });
     return { status: 200, body: result ?? {} };
   });
-  if (reply.status === 200) await handler.afterCommit?.({ ...context, result: reply.body });
-  return reply;
+  if (reply.status !== 200 || !handler.afterCommit) return reply;
+
+  const body = await handler.afterCommit({ ...context, result: reply.body });
+  return { ...reply, body: body ?? reply.body };
 }
 
 /** Applies an authenticated event once and returns the HTTP reply `{ status, body }`. */

@@ -6,8 +6,6 @@ import { eraseExpiredKycFields } from './eraseExpiredKycFields.js';
 import { expireRequests } from './expireRequests.js';
 import { getKycImageUrlsAction } from './getKycImageUrls.js';
 
-export * from '../files/index.js';
-
 export const approveRequest = createCallable(approveRequestAction);
 export const declineRequest = createCallable(declineRequestAction);
 export const getKycImageUrls = createCallable(getKycImageUrlsAction);

@@ -4,11 +4,12 @@ import { refreshMemberFigures } from './refreshMemberFigures.js';
 import { updateTask } from './updateTask.js';
 
 async function refreshChangedMember({ data, result, now }) {
-  if (!result.changedMember) return;
-
   // Truncated, so that a burst of assignments writes `lastActiveAt` once.
   const assignedAt = startOfMinute(data.assignedAt);
-  await refreshMemberFigures({ ...result.changedMember, assignedAt }, now);
+  if (result.changedMember) {
+    await refreshMemberFigures({ ...result.changedMember, assignedAt }, now);
+  }
+  return {};
 }
 
 export const taskEventHandlers = {

@@ -19,7 +19,7 @@ import { buildPeriodTotalsQuery } from './periodTotals.js';
 
 const PAGE_SIZE = 50;
 
-const publishedScores = firestore.collection('publishedScores');
+export const publishedScores = firestore.collection('publishedScores');
 
 function getScore(figures) {
   return getReliability(figures)?.score ?? null;
