@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { ScoreRing } from '../../components/ScoreRing';
+import { useClusterReliability } from '../../hooks/useReliability';
+import { getScoreBand } from '../reliability/scoreBands';
+
+export function ReliabilityRow() {
+  const { t } = useTranslation('reliability');
+  const navigation = useNavigation();
+  const { data } = useClusterReliability();
+  const score = data?.reliability?.score ?? null;
+  const summary = [data && t(`bands.${getScoreBand(score)}`), t('window')];
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<ScoreRing score={score} />}
+        title={t('title')}
+        subtitle={summary.filter(Boolean).join(' · ')}
+        onPress={() => navigation.navigate('Reliability')}
+      />
+    </RowGroup>
+  );
+}

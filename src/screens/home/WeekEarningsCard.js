@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { CompactBarChart } from '../../components/BarChart';
+import { HeroAmount } from '../../components/HeroAmount';
+import { HeroCard } from '../../components/HeroCard';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecentClusterDays } from '../../hooks/usePeriodTotals';
+import { useToday } from '../../hooks/useToday';
+import { summarizeWeek } from './weekSummary';
+
+const TREND_BY_SIGN = { 1: 'up', 0: 'level', '-1': 'down' };
+
+function formatCaption(t, format, week) {
+  if (week?.comparison) {
+    const { percent, firstDate, lastDate } = week.comparison;
+    const dates = [...new Set([firstDate, lastDate])];
+    return t(`earnings.${TREND_BY_SIGN[Math.sign(percent)]}`, {
+      percent: format.formatPercent(Math.abs(percent) / 100),
+      days: dates.map((date) => format.formatCalendarDate(date, 'weekday')).join('–'),
+    });
+  }
+  if (week?.lastWeekAmount > 0) {
+    return t('earnings.lastWeek', { amount: format.formatBalance(week.lastWeekAmount) });
+  }
+  return t('earnings.hint');
+}
+
+export function WeekEarningsCard() {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const dayTotals = useRecentClusterDays().data;
+  const week = dayTotals && summarizeWeek(dayTotals, today);
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Earnings')}>
+      <HeroCard>
+        <Row gap="md" align="flex-end">
+          <Column isFlexible>
+            <Text variant="caption" color="onHeroSecondary">
+              {t('earnings.title')}
+            </Text>
+            <HeroAmount color="onHero">{format.formatBalance(week?.amount)}</HeroAmount>
+            <Text variant="caption" color="onHeroSecondary">
+              {formatCaption(t, format, week)}
+            </Text>
+          </Column>
+          {week && (
+            <CompactBarChart
+              bars={week.bars}
+              selectedKey={today}
+              color="onHero"
+              selectedColor="heroAccent"
+            />
+          )}
+        </Row>
+      </HeroCard>
+    </Touchable>
+  );
+}
