@@ -2,9 +2,9 @@ import { usePagedQuery } from './usePagedQuery';
 import { useQuery } from './useQuery';
 import { useRecord } from './useRecord';
 
-export const TREND_WEEK_COUNT = 6;
+export const TREND_WEEK_COUNT = 5;
 
-const DECISION_PAGE_SIZE = 10;
+const DECISION_PAGE_SIZE = 5;
 const DECISION_TYPES = [
   'request_approved',
   'member_suspended',

@@ -1,5 +1,73 @@
+import { getTopUpForLimit } from '@vouchline/domain/capacity';
+import { findStatusChangeViolation } from '@vouchline/domain/members';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SkeletonBlock } from '../../components/Skeleton';
+import { useAccount } from '../../hooks/useAccount';
+import { useMember } from '../../hooks/useMembers';
+import { MemberMenuSheet } from './MemberMenuSheet';
+import { MemberProfile } from './MemberProfile';
+import { PersonHeaderSkeleton } from './PersonHeader';
+import { StatusChangeSheet } from './StatusChangeSheet';
+import { VouchActions } from './VouchActions';
 
-export function MemberDetailScreen() {
-  return <Screen title="MemberDetail" />;
+const SKELETON = (
+  <>
+    <PersonHeaderSkeleton />
+    {[44, 64, 168, 140].map((height) => (
+      <SkeletonBlock key={height} height={height} />
+    ))}
+  </>
+);
+
+export function MemberDetailScreen({ route }) {
+  const { t } = useTranslation('members');
+  const account = useAccount();
+  const query = useMember(route.params.memberId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [nextStatus, setNextStatus] = useState(null);
+  const member = query.data;
+
+  const menuButton = member?.status === 'active' && (
+    <IconButton icon={Ellipsis} label={t('menu.open')} onPress={() => setIsMenuOpen(true)} />
+  );
+  const footer = member?.status === 'suspended' && (
+    <VouchActions
+      namespace="members"
+      violation={findStatusChangeViolation({ ...account, member }, 'active')}
+      topUpAmount={getTopUpForLimit(account.bond, member.operatingLimit)}
+      rejectAction={{ label: t('change.removed.open'), onPress: () => setNextStatus('removed') }}
+      vouchAction={{ label: t('change.active.open'), onPress: () => setNextStatus('active') }}
+    />
+  );
+
+  return (
+    <Screen
+      isList={Boolean(member)}
+      title={t('detailTitle')}
+      query={query}
+      action={menuButton}
+      footer={footer}
+    >
+      <QueryState query={query} skeleton={SKELETON}>
+        {() => (
+          <>
+            <MemberProfile key={member.id} member={member} />
+            {isMenuOpen && <MemberMenuSheet member={member} onClose={() => setIsMenuOpen(false)} />}
+            {nextStatus && (
+              <StatusChangeSheet
+                member={member}
+                nextStatus={nextStatus}
+                onClose={() => setNextStatus(null)}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

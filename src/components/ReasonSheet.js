@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { normalizeText, reasonSchema, TEXT_LIMITS } from '@vouchline/domain/fields';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { Button } from './Button';
+import { FormTextField } from './FormTextField';
+import { Column } from './Layout';
+import { MutationButton } from './MutationButton';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const formSchema = z.object({ reason: reasonSchema });
+
+function ReasonField({ control, characterCount }) {
+  const { t } = useTranslation('members');
+  const isTooLong = characterCount > TEXT_LIMITS.maxReasonLength;
+
+  return (
+    <View>
+      <FormTextField
+        multiline
+        control={control}
+        name="reason"
+        label={t('reason.label')}
+        hint={t('reason.hint', TEXT_LIMITS)}
+        autoCapitalize="sentences"
+        autoComplete="off"
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+      />
+      <Text variant="caption" color={isTooLong ? 'danger' : 'secondary'} style={styles.counter}>
+        {`${characterCount}/${TEXT_LIMITS.maxReasonLength}`}
+      </Text>
+    </View>
+  );
+}
+
+function DiscardPrompt({ onKeep, onDiscard }) {
+  const { t } = useTranslation('members');
+  return (
+    <>
+      <Text color="secondary">{t('reason.discardBody')}</Text>
+      <Column gap="sm">
+        <Button label={t('reason.keep')} onPress={onKeep} />
+        <Button variant="dangerTinted" label={t('reason.discard')} onPress={onDiscard} />
+      </Column>
+    </>
+  );
+}
+
+/**
+ * States the consequence of a mutation and passes a valid reason to `onSubmit`. Closing with typed
+ * text asks first. Other props go to its MutationButton.
+ */
+export function ReasonSheet({ title, body, onSubmit, onClose, ...buttonProps }) {
+  const { t } = useTranslation('members');
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { reason: '' },
+    resolver: zodResolver(formSchema),
+  });
+  const characterCount = normalizeText(useWatch({ control, name: 'reason' })).length;
+  const hasUnsavedInput = characterCount > 0;
+
+  function requestClose() {
+    if (hasUnsavedInput) setIsConfirmingDiscard(!isConfirmingDiscard);
+    else onClose();
+  }
+
+  return (
+    <Sheet
+      title={isConfirmingDiscard ? t('reason.discardTitle') : title}
+      hasUnsavedInput={hasUnsavedInput}
+      onClose={requestClose}
+    >
+      {isConfirmingDiscard ? (
+        <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
+      ) : (
+        <>
+          <Text color="secondary">{body}</Text>
+          <ReasonField control={control} characterCount={characterCount} />
+          <MutationButton
+            variant="danger"
+            onPress={handleSubmit(({ reason }) => onSubmit(reason))}
+            {...buttonProps}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ counter: { position: 'absolute', top: 0, right: 0 } });
