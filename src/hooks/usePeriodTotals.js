@@ -7,14 +7,14 @@ const CONTRIBUTION_PAGE_SIZE = 5;
 // A period without a closed task has no record, so the newest N records can span more than N
 // periods: callers select by `startDate`.
 
-/** Returns the newest `limit` cluster totals up to `lastStartDate`, if one is given. */
-export function useClusterTotals({ period, limit, lastStartDate }) {
+/** Returns the cluster's newest `limit` day totals, up to `lastDate` if one is given. */
+export function useClusterDays({ limit, lastDate }) {
   return useQuery({
     collection: 'periodTotals',
     where: [
       ['scope', '==', 'cluster'],
-      ['period', '==', period],
-      ...(lastStartDate ? [['startDate', '<=', lastStartDate]] : []),
+      ['period', '==', 'day'],
+      ...(lastDate ? [['startDate', '<=', lastDate]] : []),
     ],
     orderBy: [['startDate', 'desc']],
     limit,
@@ -22,7 +22,7 @@ export function useClusterTotals({ period, limit, lastStartDate }) {
 }
 
 export function useRecentClusterDays() {
-  return useClusterTotals({ period: 'day', limit: RECENT_DAY_COUNT });
+  return useClusterDays({ limit: RECENT_DAY_COUNT });
 }
 
 /** Returns the member's newest `weekCount` week totals, newest first. */

@@ -1,1 +1,11 @@
-export const checkout = {};
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+const RETURN_URL = 'vouchline://checkout';
+
+export const checkout = {
+  /** Resolves when the page closes. The browser's result does not tell whether it was paid. */
+  async openPage(checkoutUrl) {
+    // Without an ephemeral session, iOS first asks for consent to "sign in".
+    await openAuthSessionAsync(checkoutUrl, RETURN_URL, { preferEphemeralSession: true });
+  },
+};

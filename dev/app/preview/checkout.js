@@ -1,1 +1,1 @@
-export const checkout = {};
+export { checkout } from '../../../src/services/checkout';

@@ -1,0 +1,81 @@
+import { getCurrencyExponent, getCurrencySymbol } from '@vouchline/domain/currency';
+import { NUMBER_FORMATS } from '@vouchline/domain/languages';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+import { SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import { useAccount } from '../hooks/useAccount';
+import { useColors } from '../hooks/useTheme';
+import { Card } from './Card';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+// A longer amount, or a larger scale, does not fit one line on a 320-point screen.
+const MAX_HERO_LENGTH = 9;
+const MAX_FONT_SCALE = 1.2;
+
+/** A large input for an amount in the manager's currency. Other props go to the TextInput. */
+export function AmountField({ label, hint, error, value, onBlur, ...inputProps }) {
+  const { i18n } = useTranslation();
+  const { currency } = useAccount().manager;
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+
+  const variant = value.length > MAX_HERO_LENGTH ? 'amountLarge' : 'amountHero';
+  const validBorderColor = isFocused ? colors.primary : colors.fieldBorder;
+  const { isSymbolFirst } = NUMBER_FORMATS[i18n.language];
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur();
+  }
+
+  return (
+    <Card style={[styles.card, { borderColor: error ? colors.danger : validBorderColor }]}>
+      <Text variant="captionStrong" color="secondary">
+        {label}
+      </Text>
+      <Row gap="xs" style={!isSymbolFirst && styles.symbolLast}>
+        <Text variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {getCurrencySymbol(currency)}
+        </Text>
+        <TextInput
+          aria-label={label}
+          inputMode={getCurrencyExponent(currency) > 0 ? 'decimal' : 'numeric'}
+          enterKeyHint="done"
+          autoComplete="off"
+          selectTextOnFocus
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholder="0"
+          placeholderTextColor={colors.secondary}
+          value={value}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[TEXT_STYLES[variant], styles.input, { color: colors.text }]}
+          {...inputProps}
+        />
+      </Row>
+      <Text
+        variant="caption"
+        color={error ? 'danger' : 'secondary'}
+        role={error ? 'alert' : undefined}
+      >
+        {error ?? hint}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACING.md + 2 },
+  symbolLast: { flexDirection: 'row-reverse' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    padding: 0,
+    // The card's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
