@@ -7,7 +7,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAccount } from '../../hooks/useAccount';
 import { useEarningList } from '../../hooks/useEarnings';
@@ -33,7 +32,7 @@ function usePeriodEntries({ period, startDate, today }) {
 export function EarningsScreen({ navigation }) {
   const { t } = useTranslation('earnings');
   const { manager, config } = useAccount();
-  const { formatPercent } = useFormat();
+  const { formatCalendarDate, formatPercent } = useFormat();
   const now = useNow();
   const [period, setPeriod] = useState('week');
   // Null follows the current day.
@@ -44,6 +43,11 @@ export function EarningsScreen({ navigation }) {
   const startDate = getPeriodStart(date, period);
   const query = usePeriodEntries({ period, startDate, today });
   const changeDate = (nextDate) => setPastDate(nextDate < today ? nextDate : null);
+
+  function getDayTitle({ createdAt }) {
+    const day = getLocalDate(createdAt, manager.timeZone);
+    return day === today ? t('today') : formatCalendarDate(day, 'dayMonth');
+  }
 
   return (
     <Screen
@@ -68,12 +72,12 @@ export function EarningsScreen({ navigation }) {
     >
       <QueryList
         isGrouped
+        getSectionTitle={getDayTitle}
         query={query}
         header={
           <>
             <PeriodCard period={period} date={date} today={today} onChangeDate={changeDate} />
             <MemberContributions period={period} startDate={startDate} />
-            {query.data?.length > 0 && <SectionLabel>{t('entries')}</SectionLabel>}
           </>
         }
         emptyState={
