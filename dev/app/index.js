@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '../../src/App';
 import { createServices } from '../../src/services/createServices';
-import { usePreferenceStore } from '../../src/stores/preferenceStore';
 import { connectToEmulators } from './emulators';
 import { previewServices } from './preview';
+import { connectBrowserWindow } from './preview/browserWindow';
 import { push } from './push';
 
 const services = {
@@ -14,10 +14,7 @@ const services = {
   ...(Platform.OS === 'web' && previewServices),
 };
 
-if (Platform.OS === 'web') {
-  // Applies a preference that is changed from outside the page, as the screenshot run does.
-  window.addEventListener('storage', () => usePreferenceStore.persist.rehydrate());
-}
+if (Platform.OS === 'web') connectBrowserWindow();
 
 registerRootComponent(function Root() {
   return <App services={services} />;

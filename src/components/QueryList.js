@@ -68,13 +68,17 @@ export function QueryList({
     </Column>
   );
 
-  if (!items?.length) {
+  const stateElement = (
+    <QueryState query={query} skeleton={skeleton}>
+      {() => emptyState}
+    </QueryState>
+  );
+
+  // A header keeps the list mounted, so that a filter in it does not reset the scroll position.
+  if (!items?.length && !header) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stateContent}>
-        {headerElement}
-        <QueryState query={query} skeleton={skeleton}>
-          {() => emptyState}
-        </QueryState>
+        {stateElement}
       </ScrollView>
     );
   }
@@ -85,6 +89,7 @@ export function QueryList({
       keyExtractor={getItemKey}
       renderItem={renderRow}
       ListHeaderComponent={headerElement}
+      ListEmptyComponent={stateElement}
       ListFooterComponent={query.isLoadingMore && !query.isDisconnected ? LoadingFooter : null}
       onEndReached={query.loadMore}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

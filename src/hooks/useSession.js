@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { clearLatestLink } from '../services/links';
 import { resetQueries } from '../stores/queryStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useServices } from './useServices';
@@ -13,7 +14,9 @@ export function useManagerId() {
 
 function setUser(user) {
   const previousUser = useSessionStore.getState().user;
-  if (!user || (previousUser && previousUser.uid !== user.uid)) resetQueries();
+  const hasSessionEnded = Boolean(previousUser) && previousUser.uid !== user?.uid;
+  if (hasSessionEnded) clearLatestLink();
+  if (hasSessionEnded || !user) resetQueries();
   useSessionStore.setState({ user });
 }
 

@@ -1,42 +1,44 @@
-import { createURL } from 'expo-linking';
+import { getLatestLink, LINK_PREFIX } from '../services/links';
 
-/** `vouchline://requests/<id>` opens a request, with the tabs underneath it. */
-export const LINKING = {
-  prefixes: [createURL('/')],
-  // The checkout's return URL only closes the browser; the payment's result comes from the server.
-  filter: (url) => !url.includes('://checkout'),
-  config: {
-    initialRouteName: 'Tabs',
+const SCREEN_PATHS = {
+  Tabs: {
     screens: {
-      Tabs: {
-        screens: {
-          Home: '',
-          Live: 'live',
-          Members: 'members',
-          Requests: 'requests',
-          Wallet: 'wallet',
-        },
-      },
-      Activity: 'activity',
-      BondRelease: 'bond/release',
-      BondSetup: 'bond/setup',
-      Codes: 'codes',
-      DeleteAccount: 'settings/delete-account',
-      Devices: 'settings/devices',
-      Earnings: 'earnings',
-      MemberDetail: 'members/:memberId',
-      NotificationSettings: 'settings/notifications',
-      PayoutAccount: 'wallet/payout-account',
-      Privacy: 'settings/privacy',
-      Profile: 'settings/profile',
-      Reliability: 'reliability',
-      Reports: 'reports',
-      RequestDetail: 'requests/:requestId',
-      Settings: 'settings',
-      TaskDetail: 'tasks/:taskId',
-      TopUp: { path: 'bond/top-up', parse: { amount: Number } },
-      Transaction: 'transactions/:transactionId',
-      Withdraw: 'wallet/withdraw',
+      Home: '',
+      Live: 'live',
+      Members: 'members',
+      Requests: 'requests',
+      Wallet: 'wallet',
     },
   },
+  Activity: 'activity',
+  BondRelease: 'bond/release',
+  BondSetup: 'bond/setup',
+  Codes: 'codes',
+  DeleteAccount: 'settings/delete-account',
+  Devices: 'settings/devices',
+  Earnings: 'earnings',
+  MemberDetail: 'members/:memberId',
+  NotificationSettings: 'settings/notifications',
+  PayoutAccount: 'wallet/payout-account',
+  Privacy: 'settings/privacy',
+  Profile: 'settings/profile',
+  Reliability: 'reliability',
+  Reports: 'reports',
+  RequestDetail: 'requests/:requestId',
+  Settings: 'settings',
+  TaskDetail: 'tasks/:taskId',
+  TopUp: { path: 'bond/top-up', parse: { amount: Number } },
+  Transaction: 'transactions/:transactionId',
+  Withdraw: 'wallet/withdraw',
 };
+
+/** `vouchline://requests/<id>` opens a request, with `initialRouteName` underneath it. */
+export function createLinking(initialRouteName) {
+  return {
+    prefixes: [LINK_PREFIX],
+    getInitialURL: getLatestLink,
+    // The checkout's return URL only closes the browser; the payment's result comes from the server.
+    filter: (url) => !url.includes('://checkout'),
+    config: { initialRouteName, screens: SCREEN_PATHS },
+  };
+}

@@ -11,6 +11,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `vouchline:/${path}`,
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'NG' }],
 }));

@@ -1,4 +1,3 @@
-import { checkout } from './checkout';
 import { connectivity } from './connectivity';
 import { contact } from './contact';
 import { datePicker } from './datePicker';
@@ -10,7 +9,6 @@ function skipHaptic() {}
 
 /** Replacements for the phone services that a browser lacks. */
 export const previewServices = {
-  checkout,
   connectivity,
   contact,
   datePicker,
