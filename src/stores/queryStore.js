@@ -51,6 +51,7 @@ function openSubscription(key, { database, managerId, descriptor, isCached }) {
     isOpen = false;
     listener.stop();
     saveEntry.flush();
+    saveEntry.cancel();
     updateEntry(key, isCached ? { isLive: false } : { isLive: false, data: undefined });
     subscriptions.delete(key);
   }
