@@ -17,7 +17,7 @@ test('a manager links a payout account and withdraws to it', async ({ page }) =>
   await page.getByRole('textbox', { name: 'Amount' }).fill('3,500.50');
   await getButton(page, 'Review withdrawal').click();
   await getButton(page, 'Withdraw ₦3,500.50').click();
-  await expect(getText(page, '₦3,500.50 was paid to ••••4417.')).toBeVisible();
+  await expect(getText(page, '₦3,500.50 was paid to •••• 4417.')).toBeVisible();
   await getButton(page, 'Done').click();
 
   await expect(getText(page, '₦1,499.50')).toBeVisible();
