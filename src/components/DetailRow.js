@@ -20,5 +20,5 @@ export function DetailRow({ label, value, color }) {
 const styles = StyleSheet.create({
   row: { minHeight: 46, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm + 2 },
   label: { maxWidth: '55%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });
