@@ -34,7 +34,7 @@ test('live tasks', async ({ page, context }) => {
   await getText(page, 'Update arrived').first().waitFor();
   await captureScreen(page, 'live');
 
-  await getButton(page, 'Flag a task as stalled').click();
+  await getButton(page, 'When is a task stalled?').click();
   await captureScreen(page, 'live-threshold');
   await getButton(page, 'Close').click();
 
@@ -77,7 +77,7 @@ test('task detail and large values', async ({ page }) => {
   await captureScreen(page, 'home-restricted');
 
   await page.goto(`/tasks/${stalledTask.taskId}`);
-  await getButton(page, /^Call/).waitFor();
+  await getButton(page, 'Call').waitFor();
   await captureScreen(page, 'task-stalled');
 
   await page.goto(`/tasks/${disputedTask.taskId}`);

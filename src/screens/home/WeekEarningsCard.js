@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CompactBarChart } from '../../components/BarChart';
 import { HeroAmount } from '../../components/HeroAmount';
 import { HeroCard } from '../../components/HeroCard';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecentClusterDays } from '../../hooks/usePeriodTotals';
 import { useToday } from '../../hooks/useToday';
@@ -38,16 +40,14 @@ export function WeekEarningsCard() {
 
   return (
     <Touchable onPress={() => navigation.navigate('Earnings')}>
-      <HeroCard>
-        <Row gap="md" align="flex-end">
-          <Column isFlexible>
+      <HeroCard style={styles.card}>
+        {/* The chart wraps to its own line, so that a long amount is never truncated. */}
+        <Row isWrapping gap="xs" align="flex-end" justify="space-between">
+          <Column style={styles.amount}>
             <Text variant="caption" color="onHeroSecondary">
               {t('earnings.title')}
             </Text>
             <HeroAmount color="onHero">{format.formatBalance(week?.amount)}</HeroAmount>
-            <Text variant="caption" color="onHeroSecondary">
-              {formatCaption(t, format, week)}
-            </Text>
           </Column>
           {week && (
             <CompactBarChart
@@ -58,7 +58,12 @@ export function WeekEarningsCard() {
             />
           )}
         </Row>
+        <Text variant="caption" color="onHeroSecondary">
+          {formatCaption(t, format, week)}
+        </Text>
       </HeroCard>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.xs }, amount: { maxWidth: '100%' } });

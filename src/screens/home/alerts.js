@@ -22,8 +22,7 @@ const PREDICATES = {
     request.expiresAt <= addDays(now, REQUEST_WARNING_DAYS),
   memberOverLimit: (member) => member.isOverLimit,
   memberDropping: (member) => member.isCompletionDropping,
-  memberIdle: (member, { confirmedTime }) =>
-    addDays(member.lastActiveAt, MEMBER_IDLE_DAYS) <= confirmedTime,
+  memberIdle: (member, { now }) => addDays(member.lastActiveAt, MEMBER_IDLE_DAYS) <= now,
 };
 
 function listAccountAlerts({ manager, bond }) {

@@ -42,16 +42,18 @@ export const LiveTaskCard = memo(function LiveTaskCard({ task, elapsedMinutes, i
       <Row gap="md">
         <Avatar name={task.memberName} />
         <Column isFlexible>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {task.title}
-          </Text>
+          <Row align="flex-start">
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+              {task.title}
+            </Text>
+            <Text variant="amount" align="right" style={styles.elapsedTime}>
+              {formatElapsedTime(t, elapsedMinutes)}
+            </Text>
+          </Row>
           <Text variant="caption" color="secondary">
             {task.memberName} · {formatMoney(task.value)}
           </Text>
         </Column>
-        <Text variant="amount" align="right" style={styles.elapsedTime}>
-          {formatElapsedTime(t, elapsedMinutes)}
-        </Text>
       </Row>
       <ProgressSteps status={task.status} />
       <Row isWrapping justify="space-between">
@@ -66,5 +68,6 @@ export const LiveTaskCard = memo(function LiveTaskCard({ task, elapsedMinutes, i
 
 const styles = StyleSheet.create({
   step: { flex: 1, height: 4, borderRadius: RADII.pill },
-  elapsedTime: { maxWidth: '30%' },
+  title: { flex: 1 },
+  elapsedTime: { maxWidth: '40%' },
 });

@@ -3,6 +3,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,6 +12,7 @@ import { Row } from '../../components/Layout';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SkeletonBlock } from '../../components/Skeleton';
+import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -88,7 +90,7 @@ export function LiveTasksScreen({ navigation, route }) {
       title={t('title')}
       query={query}
       action={
-        <Row gap="xs">
+        <Row gap={null} style={styles.actions}>
           <ConnectionBadge query={query} />
           <IconButton
             icon={Timer}
@@ -121,3 +123,5 @@ export function LiveTasksScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { maxWidth: '60%', marginRight: -SPACING.md } });

@@ -15,7 +15,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useMember } from '../../hooks/useMembers';
 import { useNow } from '../../hooks/useNow';
 import { useConfirmedTime, useTask, useTaskEarning } from '../../hooks/useTasks';
-import { CallMemberButton } from './CallMemberButton';
+import { ContactButtons } from '../members/ContactButtons';
 import { TaskAmounts } from './TaskAmounts';
 import { OutcomeNotice, StallNotice } from './TaskNotices';
 import { TaskProofs } from './TaskProofs';
@@ -79,7 +79,7 @@ export function TaskDetailScreen({ route }) {
     <Screen
       title={t('detail.title')}
       query={query}
-      footer={member?.phone && <CallMemberButton member={member} />}
+      footer={member && <ContactButtons phone={member.phone} />}
     >
       <QueryState query={query} skeleton={SKELETON}>
         {() => (

@@ -8,6 +8,7 @@ export function getElapsedMinutes(startTime, now) {
 
 /** Returns "38 min", "1 h 14" or "2 days". `t` is bound to the `live` namespace. */
 export function formatElapsedTime(t, minuteCount) {
+  if (minuteCount === 0) return t('elapsedUnderMinute');
   if (minuteCount < minutesInHour) return t('duration.minutes', { count: minuteCount });
   if (minuteCount >= minutesInDay) {
     return t('duration.days', { count: Math.floor(minuteCount / minutesInDay) });

@@ -41,6 +41,16 @@ function buildStalledTask(id) {
   return buildTask({ id, updatedAt: subMinutes(NOW, 52) });
 }
 
+test('counts unread platform events on the bell, which opens Activity', async () => {
+  const { onNavigate } = await renderHome({
+    activityEvents: [{ id: 'event-1', actor: 'platform', createdAt: NOW }],
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Activity, 1 unread' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Activity', undefined);
+});
+
 test('greets by the time in the cluster’s zone', async () => {
   await renderHome();
 
@@ -69,7 +79,7 @@ test('counts today in the week’s earnings, and compares only complete days', a
   await renderHome({ periodTotals: buildDayTotals({ ...lastWeek, ...thisWeek }) });
 
   expect(screen.getByText('₦162')).toBeOnTheScreen();
-  expect(screen.getByText('Up 12% on last Mon–Tue')).toBeOnTheScreen();
+  expect(screen.getByText('Mon–Tue up 12% on last week')).toBeOnTheScreen();
 });
 
 test('shows last week’s total when its matching days earned nothing', async () => {

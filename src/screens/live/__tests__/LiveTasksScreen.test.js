@@ -113,7 +113,7 @@ test('keeps the last snapshot while offline, and flags only the stalls known unt
 test('applies a new stalled threshold', async () => {
   await renderTasks([buildTask({ updatedAt: subMinutes(NOW, 16) })]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Flag a task as stalled' }));
+  fireEvent.press(screen.getByRole('button', { name: 'When is a task stalled?' }));
   fireEvent.press(screen.getByText('After 15 min with no update'));
 
   expect(await screen.findByText('Tasks are now flagged after 15 min')).toBeOnTheScreen();
@@ -123,7 +123,7 @@ test('applies a new stalled threshold', async () => {
 test('does not save a threshold while offline', async () => {
   const { services } = await renderTasks([], { isOnline: false });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Flag a task as stalled' }));
+  fireEvent.press(screen.getByRole('button', { name: 'When is a task stalled?' }));
   fireEvent.press(screen.getByText('After 15 min with no update'));
 
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();

@@ -71,13 +71,13 @@ test('calls the member of a stalled task', async () => {
       tasks: [buildTask({ updatedAt: subMinutes(new Date(), 52) })],
       members: [{ id: 'member-1', name: 'Tunde Bakare', phone: '+2348030000142' }],
     },
-    { services: { contact: { startCall: jest.fn(async () => {}) } } },
+    { services: { contact: { openDialer: jest.fn(async () => {}) } } },
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Call Tunde' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
 
   expect(screen.getByText('No update for 52 min')).toBeOnTheScreen();
-  expect(services.contact.startCall).toHaveBeenCalledWith('+2348030000142');
+  expect(services.contact.openDialer).toHaveBeenCalledWith('+2348030000142');
 });
 
 test('opens the member', async () => {
