@@ -38,7 +38,7 @@ test('notifications and devices', async ({ page }) => {
   await captureScreen(page, 'notifications-off');
 
   await getButton(page, 'Turn on notifications').click();
-  await page.getByRole('switch', { name: 'Identity checks' }).click();
+  await page.getByRole('switch', { name: 'Identity checks' }).uncheck();
   await captureScreen(page, 'notifications-on');
 
   await page.goto('/settings/devices');

@@ -28,15 +28,16 @@ export function CategorySwitches() {
   const showToast = useToast();
   const updateManager = useUpdateManager();
   // A native switch moves at once, and would jump back until the server confirms the value.
-  const [pendingPreferences, setPendingPreferences] = useState(null);
-  const preferences = pendingPreferences ?? manager.notificationPreferences;
+  const [submittedPreferences, setSubmittedPreferences] = useState(null);
+  const preferences = updateManager.isPending
+    ? submittedPreferences
+    : manager.notificationPreferences;
 
   async function toggleCategory(category) {
     if (!isOnline || updateManager.isPending) return;
     const notificationPreferences = { ...preferences, [category]: !preferences[category] };
-    setPendingPreferences(notificationPreferences);
+    setSubmittedPreferences(notificationPreferences);
     const { error } = await updateManager.run({ notificationPreferences });
-    setPendingPreferences(null);
     if (error) showToast(getErrorMessage(t, error.reason), 'danger');
   }
 

@@ -9,10 +9,9 @@ export function formatEventDetails({ type, params }, { t, formatBalance, formatM
   // A member's limit is not the manager's money, so it is never hidden.
   const formatAmount = type === 'member_limit_changed' ? formatMoney : formatBalance;
   const subjects = [
-    name,
+    name ?? (code && formatCode(code)),
     title,
     role && t(`roles.${role}`),
-    code && formatCode(code),
     amount !== undefined && formatAmount(amount),
     maskedNumber,
   ];

@@ -43,16 +43,6 @@ export function ReportForm({ form }) {
 
   return (
     <>
-      <RowGroup>
-        {REPORT_TYPES.map((type) => (
-          <ReportTypeRow
-            key={type}
-            type={type}
-            isSelected={type === form.input.type}
-            onPress={() => form.setType(type)}
-          />
-        ))}
-      </RowGroup>
       <SectionLabel>{t('form.period')}</SectionLabel>
       <ChipRow>
         {RANGE_PRESETS.map((preset) => (
@@ -76,6 +66,17 @@ export function ReportForm({ form }) {
           />
         ))}
       </Row>
+      <SectionLabel>{t('form.type')}</SectionLabel>
+      <RowGroup>
+        {REPORT_TYPES.map((type) => (
+          <ReportTypeRow
+            key={type}
+            type={type}
+            isSelected={type === form.input.type}
+            onPress={() => form.setType(type)}
+          />
+        ))}
+      </RowGroup>
       <Text variant="caption" color="secondary">
         {t('form.hint')}
       </Text>

@@ -1,11 +1,12 @@
+import Check from 'lucide-react-native/icons/check';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -30,8 +31,8 @@ function DeviceRow({ device, isCurrent }) {
       icon={Smartphone}
       tone={isCurrent ? 'primary' : 'neutral'}
       title={device.name ?? t('devices.unnamed')}
-      subtitle={isCurrent ? t('devices.activeNow') : lastSeen}
-      trailing={isCurrent && <Badge tone="success" label={t('devices.current')} />}
+      subtitle={isCurrent ? t('devices.current') : lastSeen}
+      trailing={isCurrent && <Icon icon={Check} color="primary" />}
     />
   );
 }

@@ -96,7 +96,7 @@ test('marks the log as read and keeps the new platform entry marked', async () =
   const { services } = await renderEvents([buildEvent('kyc_failed'), buildEvent('code_created')]);
 
   expect(services.database.markActivityRead).toHaveBeenCalledTimes(1);
-  expect(screen.getAllByText('New')).toHaveLength(1);
+  expect(screen.getAllByLabelText('New')).toHaveLength(1);
 });
 
 test('marks an entry that arrives during the visit as read', async () => {
