@@ -17,6 +17,11 @@ test('wallet', async ({ page }) => {
   await page.getByRole('radio', { name: 'Withdrawals' }).click();
   await getButton(page, /^Withdrawal/)
     .first()
+    .waitFor();
+  await captureScreen(page, 'wallet-filtered');
+
+  await getButton(page, /^Withdrawal/)
+    .first()
     .click();
   await captureScreen(page, 'wallet-receipt');
 });
@@ -34,6 +39,10 @@ test('withdrawal', async ({ page }) => {
   await getButton(page, 'Link account').click();
   await getText(page, 'We found no account').waitFor();
   await captureScreen(page, 'payout-form');
+
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'payout-discard');
+  await getButton(page, 'Keep editing').click();
 
   await page.getByLabel('Account number').fill('0123454417');
   await getButton(page, 'Link account').click();

@@ -18,6 +18,7 @@ export function CapacityPreview({ amount, children }) {
   const isFirstPayment = bond.amount === 0;
   const formatFigure = isFirstPayment ? formatMoney : formatBalance;
   const nextBond = amount && { ...bond, amount: bond.amount + amount };
+  const memberCount = nextBond && getRemainingMemberCount(nextBond, config);
   const caption =
     nextBond && !isFirstPayment
       ? t('preview.increase', { amount: formatMoney(getCapacity(nextBond) - getCapacity(bond)) })
@@ -39,11 +40,14 @@ export function CapacityPreview({ amount, children }) {
           <ListRow
             icon={Users}
             title={t(bond.usedCapacity > 0 ? 'preview.moreMembers' : 'preview.members', {
-              count: getRemainingMemberCount(nextBond, config),
+              count: memberCount,
             })}
-            subtitle={t('preview.limit', {
-              amount: formatFigure(getMemberLimit(nextBond, config)),
-            })}
+            subtitle={
+              memberCount > 0 &&
+              t('preview.limit', {
+                amount: formatFigure(getMemberLimit(nextBond, config)),
+              })
+            }
           />
         )}
         {children}

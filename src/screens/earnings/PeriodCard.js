@@ -47,32 +47,30 @@ export function PeriodCard({ period, date, today, onChangeDate }) {
   const movePeriod = (count) => onChangeDate(addPeriods(date, period, count));
 
   return (
-    <Card gap="xs">
-      <Row gap="xs">
-        <Column accessible isFlexible aria-live="polite">
-          <Text variant="caption" color="secondary">
-            {formatPeriod(formatCalendarDate, period, dates)}
-          </Text>
-          <HeroAmount>{formatBalance(figures?.earnedAmount)}</HeroAmount>
-          <Text variant="caption" color="secondary">
-            {figures ? t('jobCount', { count: figures.jobsCompleted }) : UNKNOWN_FIGURE}
-          </Text>
-        </Column>
-        <Row style={styles.arrows}>
-          <IconButton
-            icon={ChevronLeft}
-            label={t(`periods.${period}.previous`)}
-            isDisabled={dates[0] <= firstDate}
-            onPress={() => movePeriod(-1)}
-          />
-          <IconButton
-            icon={ChevronRight}
-            label={t(`periods.${period}.next`)}
-            isDisabled={dates.at(-1) >= today}
-            onPress={() => movePeriod(1)}
-          />
-        </Row>
+    <Card style={styles.card}>
+      <Row style={styles.header}>
+        <Text variant="captionStrong" color="secondary" style={styles.title}>
+          {formatPeriod(formatCalendarDate, period, dates)}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label={t(`periods.${period}.previous`)}
+          isDisabled={dates[0] <= firstDate}
+          onPress={() => movePeriod(-1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t(`periods.${period}.next`)}
+          isDisabled={dates.at(-1) >= today}
+          onPress={() => movePeriod(1)}
+        />
       </Row>
+      <Column accessible aria-live="polite" style={styles.total}>
+        <HeroAmount>{formatBalance(figures?.earnedAmount)}</HeroAmount>
+        <Text variant="caption" color="secondary">
+          {figures ? t('jobCount', { count: figures.jobsCompleted }) : UNKNOWN_FIGURE}
+        </Text>
+      </Column>
       {dayTotals ? (
         <EarningsChart
           period={period}
@@ -88,4 +86,9 @@ export function PeriodCard({ period, date, today, onChangeDate }) {
   );
 }
 
-const styles = StyleSheet.create({ arrows: { gap: 0, marginRight: -SPACING.md } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: SPACING.xs },
+  header: { gap: 0, marginRight: -SPACING.md },
+  title: { flex: 1 },
+  total: { marginBottom: SPACING.xs },
+});

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import {
   findPayoutAccountViolation,
   findPayoutProvider,
   linkPayoutAccountSchema,
 } from '@vouchline/domain/wallet';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -15,6 +17,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useCallable } from '../../hooks/useMutation';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { DecisionSheet } from '../settings/DecisionSheet';
 import { ConfirmIdentitySheet } from '../signIn/ConfirmIdentitySheet';
 import { ProviderField } from './ProviderField';
 
@@ -26,6 +29,26 @@ const INPUT_PROPS_BY_TYPE = {
   mobile_money: { keyboardType: 'phone-pad', autoComplete: 'tel' },
 };
 
+function DiscardGuard({ isActive }) {
+  const { t } = useTranslation('wallet', { keyPrefix: 'payout' });
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    blockedAction && (
+      <DecisionSheet
+        title={t('discardTitle')}
+        body={t('discardBody')}
+        label={t('discard')}
+        cancelLabel={t('keepEditing')}
+        onPress={() => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    )
+  );
+}
+
 export function PayoutAccountForm({ screenProps, wallet, onClose }) {
   const { t } = useTranslation('wallet');
   const { config } = useAccount();
@@ -36,7 +59,7 @@ export function PayoutAccountForm({ screenProps, wallet, onClose }) {
     defaultValues: { providerCode: '', accountNumber: '' },
     resolver: zodResolver(linkPayoutAccountSchema),
   });
-  const providerCode = useWatch({ control, name: 'providerCode' });
+  const { providerCode, accountNumber } = useWatch({ control });
   const providerType = findPayoutProvider(config, providerCode)?.type ?? 'bank';
   const violation =
     config.payoutProviders.length === 0 ? 'providers_missing' : findPayoutAccountViolation(wallet);
@@ -82,6 +105,7 @@ export function PayoutAccountForm({ screenProps, wallet, onClose }) {
       {wallet.payoutAccount && (
         <Button variant="plain" label={t('payout.keep')} onPress={onClose} />
       )}
+      <DiscardGuard isActive={accountNumber !== ''} />
       {isConfirmingIdentity && (
         <ConfirmIdentitySheet onConfirmed={() => submitForm()} onClose={linkAccount.reset} />
       )}

@@ -20,11 +20,14 @@ export const TransactionRow = memo(function TransactionRow({ transaction }) {
       icon={icon}
       tone={tone}
       title={t(`types.${type}`)}
-      subtitle={[subject, formatDate(createdAt)].filter(Boolean).join(' · ')}
+      subtitle={subject}
       trailing={
         <>
           <Text variant="amount" color={amountColor}>
             {formatBalance(amount, { hasPlusSign: true })}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {formatDate(createdAt)}
           </Text>
           {status !== 'succeeded' && (
             <Text variant="small" color={STATUS_TONES[status]}>

@@ -1,5 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
+import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
@@ -10,6 +11,7 @@ import { HeroAmount } from '../../components/HeroAmount';
 import { IconTile } from '../../components/IconTile';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -47,9 +49,8 @@ function ReceiptSummary({ transaction }) {
 function ReceiptDetails({ transaction }) {
   const { t } = useTranslation('wallet');
   const { formatDate } = useFormat();
-  const { id, status, reason, maskedNumber, providerRef, createdAt, settledAt } = transaction;
+  const { id, maskedNumber, providerRef, createdAt, settledAt } = transaction;
   const details = {
-    reason: status === 'failed' ? describeFailure(t, transaction) : reason,
     account: maskedNumber,
     date: formatDate(createdAt, 'longDateTime'),
     settled: settledAt > createdAt && formatDate(settledAt, 'longDateTime'),
@@ -80,10 +81,18 @@ export function TransactionScreen({ route, navigation }) {
   }
 
   function renderReceipt(transaction) {
-    const { type, status, taskId, taskTitle, memberId, memberName } = transaction;
+    const { type, status, reason, taskId, taskTitle, memberId, memberName } = transaction;
     return (
       <>
         <ReceiptSummary transaction={transaction} />
+        {Boolean(reason) && (
+          <Notice
+            tone="warning"
+            icon={Info}
+            message={t('receipt.reason')}
+            detail={status === 'failed' ? describeFailure(t, transaction) : reason}
+          />
+        )}
         <ReceiptDetails transaction={transaction} />
         {Boolean(memberId) && (
           <RowGroup>

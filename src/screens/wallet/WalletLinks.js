@@ -36,5 +36,11 @@ export function WalletLinks() {
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1, alignItems: 'center', padding: SPACING.sm + 2 },
+  link: {
+    flexGrow: 1,
+    minWidth: '27%',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm + 2,
+  },
 });

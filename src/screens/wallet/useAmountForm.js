@@ -1,3 +1,4 @@
+import { NUMBER_FORMATS } from '@vouchline/domain/languages';
 import { formatAmount } from '@vouchline/domain/money';
 import { parseAmount } from '@vouchline/domain/parseAmount';
 import { useController, useForm } from 'react-hook-form';
@@ -8,6 +9,16 @@ import { getErrorMessage } from '../../utils/errorMessage';
 
 const EMPTY_INPUT = { text: '', error: 'amount_required' };
 const EXAMPLE_AMOUNT = 1_250_050;
+
+/** One keystroke at the end of "50,000" would leave the app's own separator misplaced. */
+function ungroupAfterKeystroke(text, formattedText, language) {
+  const keptText = text.length > formattedText.length ? formattedText : text;
+  const isKeystroke = text.slice(0, -1) === formattedText || formattedText.slice(0, -1) === text;
+  if (!isKeystroke) return text;
+
+  const { groupSeparator } = NUMBER_FORMATS[language];
+  return keptText.replaceAll(groupSeparator, '') + text.slice(keptText.length);
+}
 
 /**
  * The form of one AmountField. `findViolation(amount)` is the domain rule, and `limits` holds the
@@ -46,6 +57,16 @@ export function useAmountForm({ initialAmount, limits, findViolation }) {
     setValue('input', { amount }, { shouldValidate: true });
   }
 
+  const displayedText = input.text ?? formatAmount(input.amount, locale);
+
+  function handleChangeText(nextText) {
+    const isFormatted = input.text === undefined;
+    const text = isFormatted
+      ? ungroupAfterKeystroke(nextText, displayedText, locale.language)
+      : nextText;
+    onChange({ text, ...parseAmount(text, locale) });
+  }
+
   function handleBlur() {
     if (input.amount) setAmount(input.amount);
     onBlur();
@@ -58,9 +79,9 @@ export function useAmountForm({ initialAmount, limits, findViolation }) {
     handleSubmit: (onValid) => handleSubmit((values) => onValid(values.input.amount)),
     fieldProps: {
       ref,
-      value: input.text ?? formatAmount(input.amount, locale),
+      value: displayedText,
       error: error && describeError(error.message),
-      onChangeText: (text) => onChange({ text, ...parseAmount(text, locale) }),
+      onChangeText: handleChangeText,
       onBlur: handleBlur,
     },
   };

@@ -111,6 +111,20 @@ test('keeps the amount when the language changes its separators', async () => {
   expect(screen.getByDisplayValue('7 500')).toBeOnTheScreen();
 });
 
+test.each([
+  ['50,0000', '500000'],
+  ['50,00', '5000'],
+])(
+  'removes its own separator when a keystroke turns "50,000" into "%s"',
+  async (text, expectedText) => {
+    await renderBondSetup();
+
+    await typeAmount(text);
+
+    expect(screen.getByLabelText('Bond amount')).toHaveDisplayValue(expectedText);
+  },
+);
+
 test('previews the capacity of the typed amount', async () => {
   await renderBondSetup();
 
