@@ -17,6 +17,7 @@ export default {
       testMatch: ['<rootDir>/tests/integration/**/*.test.js'],
       setupFiles: ['<rootDir>/tests/integration/support/environment.js'],
       setupFilesAfterEnv: [
+        '<rootDir>/tests/integration/support/logs.js',
         '<rootDir>/tests/integration/support/indexCheck.js',
         '<rootDir>/tests/integration/support/teardown.js',
       ],

@@ -11,6 +11,7 @@ import { deleteExpiredReports } from '../../functions/reports/deleteExpiredRepor
 import { failOverdueReports } from '../../functions/reports/failOverdueReports.js';
 import { getReportUrlAction } from '../../functions/reports/getReportUrl.js';
 import { serveReport } from '../../functions/reports/serveReport.js';
+import { expectLog } from './support/logs.js';
 import { configurePlatform, createFundedManager } from './support/managers.js';
 import { createBuiltReport, queueReport, readReportRows } from './support/reports.js';
 
@@ -100,6 +101,7 @@ test('a repeated trigger does not rebuild a report', async () => {
 });
 
 test('an error during the build fails the report', async () => {
+  expectLog(/build failed/);
   await collections.tasks.add(buildStoredTask({ assignedAt: 'not a timestamp' }));
 
   expect(await createBuiltReport(managerId)).toMatchObject({ status: 'failed' });

@@ -1,0 +1,21 @@
+// firebase-functions copies the console methods on import, so this setup file must load first.
+const expectations = [];
+
+for (const methodName of ['warn', 'error']) {
+  const print = console[methodName];
+  console[methodName] = (...args) => {
+    const expectation = expectations.find(({ pattern }) => pattern.test(args[0]));
+    if (expectation) expectation.isLogged = true;
+    else print(...args);
+  };
+}
+
+afterEach(() => {
+  const missingLogs = expectations.splice(0).filter(({ isLogged }) => !isLogged);
+  expect(missingLogs).toEqual([]);
+});
+
+/** Requires the current test to log a warning or error that matches `pattern`, and hides it. */
+export function expectLog(pattern) {
+  expectations.push({ pattern, isLogged: false });
+}
