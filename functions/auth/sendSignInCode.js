@@ -2,6 +2,7 @@ import { SIGN_IN_CODE } from '@vouchline/domain/signIn';
 import { logger } from 'firebase-functions';
 import { HttpsError } from 'firebase-functions/https';
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 import { EMAIL_SENDER, SMTP_URL } from '../lib/params.js';
 import { translate } from '../lib/translate.js';
 import { callPlatform } from '../platform/client.js';
@@ -25,6 +26,9 @@ export function sendSignInCode({ channel, address }, code, language) {
   const getText = (key) => translate(language, `signIn:${key}`, params);
 
   return channel === 'phone'
-    ? callPlatform('POST', '/sms', { to: address, text: getText('sms') })
+    ? callPlatform('POST', '/sms', {
+        payload: { to: address, text: getText('sms') },
+        replySchema: z.unknown(),
+      })
     : sendEmail({ to: address, subject: getText('emailSubject'), text: getText('emailBody') });
 }

@@ -11,15 +11,23 @@ function selectNewerFields(data, fieldTimes, timestamp) {
   );
 }
 
-function buildMinimums(storedConfig, changes) {
+/** Returns the settings that are stored per currency, for the currency after `changes`. */
+function buildCurrencySettings(storedConfig, changes) {
   const currency = changes.currency ?? storedConfig?.currency;
   if (!currency) throw new InvalidArgumentError('data.currency', 'required_in_first_config');
 
-  const { minimumBond, minimumPayout } = { ...resolveConfig(storedConfig, currency), ...changes };
-  if (!minimumBond) throw new InvalidArgumentError('data.minimumBond', 'required_with_currency');
-  if (!minimumPayout)
-    throw new InvalidArgumentError('data.minimumPayout', 'required_with_currency');
-  return { [currency]: { minimumBond, minimumPayout } };
+  const config = { ...resolveConfig(storedConfig, currency), ...changes };
+  const missingField = ['minimumBond', 'minimumPayout'].find((field) => !config[field]);
+  if (missingField)
+    throw new InvalidArgumentError(`data.${missingField}`, 'required_with_currency');
+
+  const { minimumBond, minimumPayout, payoutProviders, defaultCountry } = config;
+  return {
+    minimumsByCurrency: { [currency]: { minimumBond, minimumPayout } },
+    payoutSettingsByCurrency: {
+      [currency]: { payoutProviders, ...(defaultCountry && { defaultCountry }) },
+    },
+  };
 }
 
 function buildShareRateHistory(storedConfig, changes, timestamp) {
@@ -38,7 +46,7 @@ async function updateConfig({ transaction, data, timestamp }) {
   const fieldTimes = Object.fromEntries(Object.keys(changes).map((field) => [field, timestamp]));
   const update = {
     ...settings,
-    minimumsByCurrency: buildMinimums(storedConfig, changes),
+    ...buildCurrencySettings(storedConfig, changes),
     shareRateHistory: buildShareRateHistory(storedConfig, changes, timestamp),
     fieldTimes: { ...storedConfig?.fieldTimes, ...fieldTimes },
   };

@@ -47,11 +47,16 @@ export const configUpdatedSchema = z
   .partial();
 
 /**
- * Returns the stored config with defaults applied and with `minimumBond` and `minimumPayout` in
- * `currency`. A manager keeps their currency when operations changes the platform's.
+ * Returns the stored config with defaults applied, and with the minimums, `payoutProviders` and
+ * `defaultCountry` of `currency`. A manager keeps their currency when the platform's changes.
  */
 export function resolveConfig(storedConfig, currency = storedConfig?.currency) {
-  return { ...DEFAULT_CONFIG, ...storedConfig, ...storedConfig?.minimumsByCurrency?.[currency] };
+  return {
+    ...DEFAULT_CONFIG,
+    ...storedConfig,
+    ...storedConfig?.minimumsByCurrency?.[currency],
+    ...storedConfig?.payoutSettingsByCurrency?.[currency],
+  };
 }
 
 export function isConfigComplete(config) {

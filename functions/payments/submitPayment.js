@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { collections } from '../lib/collections.js';
 import { loadDocument } from '../lib/documents.js';
 import { firestore } from '../lib/firebase.js';
@@ -8,19 +9,24 @@ import { applyPaymentResult } from './settlePayment.js';
 
 const CHECKOUT_RETURN_URL = 'vouchline://checkout';
 
+const payoutReplySchema = z.object({ providerRef: z.string() });
+const checkoutReplySchema = payoutReplySchema.extend({
+  checkoutUrl: z.url({ protocol: /^https?$/ }),
+});
+
 /**
  * Returns the platform's reply, or null if the payment is already settled or the platform refuses
  * it. Any other failure is thrown and leaves the payment pending.
  */
-async function submitPayment(path, payment, fields, now) {
+async function submitPayment(payment, { path, fields, replySchema }, now) {
   if (payment.status !== 'pending') return null;
 
   const { id: transactionId, managerId } = payment;
   const amount = Math.abs(payment.amount);
   const { currency } = await loadDocument(firestore, collections.managers.doc(managerId));
-  const request = { transactionId, managerId, amount, currency, ...fields };
+  const payload = { transactionId, managerId, amount, currency, ...fields };
   try {
-    return await callPlatform('POST', path, request);
+    return await callPlatform('POST', path, { payload, replySchema });
   } catch (error) {
     if (!isPlatformRefusal(error)) throw error;
 
@@ -32,7 +38,9 @@ async function submitPayment(path, payment, fields, now) {
 
 /** Returns the checkout URL, or null if the top-up can no longer be paid. */
 export async function submitCheckout(topUp, now) {
-  const reply = await submitPayment('/checkouts', topUp, { returnUrl: CHECKOUT_RETURN_URL }, now);
+  const fields = { returnUrl: CHECKOUT_RETURN_URL };
+  const request = { path: '/checkouts', fields, replySchema: checkoutReplySchema };
+  const reply = await submitPayment(topUp, request, now);
   if (!reply) return null;
 
   const { checkoutUrl, providerRef } = reply;
@@ -43,7 +51,8 @@ export async function submitCheckout(topUp, now) {
 /** Safe to repeat: the platform pays once per transaction id. */
 export async function submitPayout(withdrawal, now) {
   const { payoutToken } = await loadDocument(firestore, payoutTokens.doc(withdrawal.managerId));
-  const reply = await submitPayment('/payouts', withdrawal, { payoutToken }, now);
+  const request = { path: '/payouts', fields: { payoutToken }, replySchema: payoutReplySchema };
+  const reply = await submitPayment(withdrawal, request, now);
   if (!reply) return;
 
   await collections.walletTxns.doc(withdrawal.id).update({ providerRef: reply.providerRef });

@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions';
 import { Webhook } from 'standardwebhooks';
 import { firestore } from '../lib/firebase.js';
@@ -7,7 +8,8 @@ import { PLATFORM_WEBHOOK_SECRET } from '../lib/params.js';
 import { fetchFromPlatform } from './client.js';
 
 const MAX_RETRY_DELAY_MINUTES = 30;
-const GRPC_NOT_FOUND = 5;
+/** Reached after about three hours. */
+const ALERT_ATTEMPT_COUNT = 10;
 
 export const outbox = firestore.collection('outbox');
 
@@ -46,8 +48,15 @@ async function scheduleRetry({ id, attemptCount }, now) {
     });
   } catch (error) {
     // A concurrent attempt has delivered and deleted the entry.
-    if (error.code !== GRPC_NOT_FOUND) throw error;
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
   }
+}
+
+function logFailure(entry, error) {
+  const attemptCount = entry.attemptCount + 1;
+  const { type } = JSON.parse(entry.body);
+  const log = attemptCount < ALERT_ATTEMPT_COUNT ? logger.warn : logger.error;
+  log(`outbox id=${entry.id} type=${type} attemptCount=${attemptCount}: ${error.message}`);
 }
 
 /** Delivers at least once; the platform deduplicates on `webhook-id`. */
@@ -55,7 +64,7 @@ export async function deliverOutboxEntry(entry, now) {
   try {
     await postEvent(entry);
   } catch (error) {
-    logger.warn(`delivery failed for outbox id=${entry.id}: ${error.message}`);
+    logFailure(entry, error);
     return scheduleRetry(entry, now);
   }
   await outbox.doc(entry.id).delete();

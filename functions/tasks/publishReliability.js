@@ -18,6 +18,8 @@ import { enqueuePlatformEvent } from '../platform/outbox.js';
 import { buildPeriodTotalsQuery } from './periodTotals.js';
 
 const PAGE_SIZE = 50;
+/** Keeps an event within the contract's 64 KiB, also with ids of the maximum length. */
+const MAX_EVENT_MEMBER_COUNT = 250;
 
 export const publishedScores = firestore.collection('publishedScores');
 
@@ -45,6 +47,14 @@ async function loadScores({ managerId, timeZone }, now) {
   };
 }
 
+/** Returns at least one page, so that a cluster without members still publishes its score. */
+function splitMembers(members) {
+  const pageCount = Math.max(1, Math.ceil(members.length / MAX_EVENT_MEMBER_COUNT));
+  return Array.from({ length: pageCount }, (_, index) =>
+    members.slice(index * MAX_EVENT_MEMBER_COUNT, (index + 1) * MAX_EVENT_MEMBER_COUNT),
+  );
+}
+
 function enqueueIfChanged(managerId, scores, now) {
   const scoresHash = computeHash(JSON.stringify(scores));
   return firestore.runTransaction(async (transaction) => {
@@ -54,8 +64,10 @@ function enqueueIfChanged(managerId, scores, now) {
 
     const version = (published?.version ?? 0) + 1;
     transaction.set(reference, { managerId, scoresHash, version });
-    const data = { ...scores, version };
-    enqueuePlatformEvent(transaction, { managerId, type: 'cluster.updated', data }, now);
+    for (const members of splitMembers(scores.members)) {
+      const data = { ...scores, members, version };
+      enqueuePlatformEvent(transaction, { managerId, type: 'cluster.updated', data }, now);
+    }
   });
 }
 

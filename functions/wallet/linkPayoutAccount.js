@@ -5,27 +5,31 @@ import {
   linkPayoutAccountSchema,
   maskAccountNumber,
 } from '@vouchline/domain/wallet';
-import { loadConfig } from '../config/loadConfig.js';
+import { z } from 'zod';
 import { recordActivity } from '../lib/activity.js';
 import { collections } from '../lib/collections.js';
 import { loadDocument } from '../lib/documents.js';
 import { InvalidArgumentError, PreconditionError } from '../lib/errors.js';
 import { firestore } from '../lib/firebase.js';
 import { PLATFORM_API_TOKEN } from '../lib/params.js';
+import { loadCluster } from '../managers/cluster.js';
 import { isPlatformRefusal } from '../payments/refusal.js';
 import { callPlatform } from '../platform/client.js';
 import { payoutTokens } from './payoutTokens.js';
 
+const accountReplySchema = z.object({ payoutToken: z.string().min(1), holderName: z.string() });
+
 async function resolvePayoutAccount({ managerId, input }) {
   const { providerCode } = input;
-  const config = await loadConfig(firestore);
+  const { config } = await loadCluster(firestore, managerId);
   const provider = findPayoutProvider(config, providerCode);
   if (!provider) throw new InvalidArgumentError('providerCode', 'provider_unknown');
 
   const accountNumber = formatAccountNumber(input.accountNumber, { provider, config });
-  const request = { managerId, providerCode, accountNumber };
+  const payload = { managerId, providerCode, accountNumber };
   try {
-    return { ...(await callPlatform('POST', '/payout-accounts', request)), provider };
+    const options = { payload, replySchema: accountReplySchema };
+    return { ...(await callPlatform('POST', '/payout-accounts', options)), provider };
   } catch (error) {
     if (!isPlatformRefusal(error)) throw error;
     throw new PreconditionError('account_not_found', { providerCode });

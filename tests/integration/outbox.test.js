@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { listRecords } from '../../dev/server.js';
 import { firestore } from '../../functions/lib/firebase.js';
-import { enqueuePlatformEvent, retryOutbox } from '../../functions/platform/outbox.js';
+import { enqueuePlatformEvent, outbox, retryOutbox } from '../../functions/platform/outbox.js';
+import { expectLog } from './support/logs.js';
 import { useSimulator } from './support/simulator.js';
 
 const NOW = new Date();
@@ -28,6 +29,7 @@ test('delivers a signed event and deletes its outbox entry', async () => {
 });
 
 test('keeps an event during an outage and delivers it afterwards', async () => {
+  expectLog(/WARNING.*status=503/);
   simulator.events.setOutage(true);
   await retryOutbox({ now: addHours(NOW, 1) });
   expect(await listRecords('outbox', managerId)).toMatchObject([{ attemptCount: 1 }]);
@@ -36,4 +38,15 @@ test('keeps an event during an outage and delivers it afterwards', async () => {
   await retryOutbox({ now: addHours(NOW, 2) });
 
   expect(simulator.events.listEvents({ managerId })).toHaveLength(1);
+});
+
+test('logs an error with the event type once an entry has failed ten times', async () => {
+  expectLog(/ERROR.*type=manager.deleted attemptCount=10/);
+  const [{ id }] = await listRecords('outbox', managerId);
+  await outbox.doc(id).update({ attemptCount: 9 });
+  simulator.events.setOutage(true);
+
+  await retryOutbox({ now: addHours(NOW, 1) });
+
+  expect(await listRecords('outbox', managerId)).toMatchObject([{ attemptCount: 10 }]);
 });

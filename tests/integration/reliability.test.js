@@ -1,5 +1,8 @@
+import { EMPTY_FIGURES } from '@vouchline/domain/taskFigures';
 import { addDays } from 'date-fns';
 import { listRecords } from '../../dev/server.js';
+import { collections } from '../../functions/lib/collections.js';
+import { firestore } from '../../functions/lib/firebase.js';
 import { publishReliability } from '../../functions/tasks/publishReliability.js';
 import { configurePlatform, createFundedManager } from './support/managers.js';
 import { createActiveMember } from './support/members.js';
@@ -56,4 +59,20 @@ test("a day leaves the cluster's score after 30 days", async () => {
 
   await publishReliability({ now: addDays(NOW, 30) });
   expect((await listPublishedScores()).at(-1)).toMatchObject({ reliabilityScore: null });
+});
+
+test('splits the members of a large cluster over events of at most 64 KiB', async () => {
+  const batch = firestore.batch();
+  for (let index = 0; index < 400; index += 1) {
+    const fields = { managerId, status: 'active', applicantId: String(index).padStart(128, '0') };
+    batch.create(collections.members.doc(), { ...EMPTY_FIGURES, ...fields });
+  }
+  await batch.commit();
+  await createVerifiedTask(applicantId, { now: NOW });
+
+  await publishReliability({ now: NOW });
+
+  const events = (await listPublishedScores()).filter(({ version }) => version === 2);
+  expect(events.flatMap(({ members }) => members)).toHaveLength(401);
+  expect(events.filter((data) => JSON.stringify(data).length > 64 * 1024)).toHaveLength(0);
 });

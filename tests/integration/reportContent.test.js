@@ -116,6 +116,23 @@ test('the statement runs from the opening to the closing available balance', asy
   ]);
 });
 
+test("the statement states a failure's cause in words", async () => {
+  const ownerId = await createFundedManager();
+  const fields = {
+    type: 'withdrawal',
+    amount: -1000,
+    status: 'failed',
+    reason: 'payment_declined',
+  };
+  const batch = firestore.batch();
+  createWalletTxn(batch, { managerId: ownerId, ...fields }, parseLagosTime('2026-06-04T12:00:00'));
+  await batch.commit();
+
+  const [, row] = await loadRows({ type: 'statement' }, ownerId);
+
+  expect(row).toMatchObject({ Reason: 'The payment was declined' });
+});
+
 test.each(['activity', 'performance', 'earnings', 'statement'])(
   'an empty range gives a ready %s report with rowCount=0',
   async (type) => {

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
 import { addMinutes } from 'date-fns';
 import { ACCOUNT_HOLDER_NAME } from '../../dev/platform-simulator/platformApi.js';
 import { callAction, readRecord } from '../../dev/server.js';
 import { auditLedger } from '../../functions/audit/auditLedger.js';
 import { reconcilePayments } from '../../functions/payments/reconcilePayments.js';
+import { payoutTokens } from '../../functions/wallet/payoutTokens.js';
 import { requestWithdrawalAction } from '../../functions/wallet/requestWithdrawal.js';
+import { expectLog } from './support/logs.js';
 import { configurePlatform, createFundedManager } from './support/managers.js';
 import {
   linkBankAccount,
@@ -27,12 +30,17 @@ beforeEach(async () => {
   await linkBankAccount(managerId);
 });
 afterEach(async () => {
+  jest.restoreAllMocks();
   expect(await auditLedger(managerId)).toEqual([]);
 });
 
 const readWallet = () => readRecord('wallets', managerId);
 const listPayouts = () => simulator.payments.listPayments({ managerId, kind: 'payout' });
 const reconcileLater = () => reconcilePayments({ now: addMinutes(new Date(), 10) });
+
+function mockPlatformReply(body, status = 200) {
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(Response.json(body, { status }));
+}
 
 describe('payout account', () => {
   test("stores the holder's name and a masked number, without the number or token", async () => {
@@ -52,6 +60,14 @@ describe('payout account', () => {
   ])('rejects %j as %s', async (overrides, reason) => {
     await expect(linkBankAccount(managerId, overrides)).rejects.toMatchObject({
       details: { reason },
+    });
+  });
+
+  test('reports a reply without holderName as platform_unavailable', async () => {
+    mockPlatformReply({ payoutToken: 'acct_1' });
+
+    await expect(linkBankAccount(managerId)).rejects.toMatchObject({
+      details: { reason: 'platform_unavailable' },
     });
   });
 
@@ -130,6 +146,7 @@ test('a success after a failure deducts again and keeps a newer withdrawal pendi
 });
 
 test('a payout whose reply is lost stays pending until reconciled, and is paid once', async () => {
+  expectLog(/is unconfirmed/);
   simulator.payments.setControls(managerId, { isReplyLost: true, isWebhookLost: true });
   const transactionId = await requestWithdrawal(managerId, 1_000_000);
   await simulator.payments.completePayment(transactionId);
@@ -148,6 +165,25 @@ test('reconciliation submits a payout that the platform never received', async (
   await reconcileLater();
 
   expect(listPayouts()).toMatchObject([{ transactionId, amount: 1_000_000 }]);
+});
+
+test('a payout whose reply lacks providerRef is accepted and stays pending', async () => {
+  expectLog(/is unconfirmed/);
+  mockPlatformReply({});
+
+  const transactionId = await requestWithdrawal(managerId, 1_000_000);
+
+  expect(await readWallet()).toMatchObject({ pendingWithdrawal: { transactionId } });
+});
+
+test('reconciliation fails a payout that the platform has no record of and answers with 400', async () => {
+  expectLog(/status=400/);
+  await payoutTokens.doc(managerId).update({ payoutToken: '' });
+  await requestWithdrawal(managerId, 1_000_000);
+
+  await reconcileLater();
+
+  expect(await readWallet()).toMatchObject({ availableBalance: BALANCE, pendingWithdrawal: null });
 });
 
 test('the final balance after a release can be withdrawn under the minimum', async () => {

@@ -6,6 +6,9 @@ import { buildRangeQuery, countDocuments, streamDocuments } from '../queries.js'
 const BALANCE_TYPES = ['earning_credit', 'bond_release', 'reversal', 'withdrawal'];
 const BALANCE_STATUSES = ['pending', 'succeeded'];
 
+// Any other reason is the platform's own text.
+const REASON_CODES = ['payment_declined', 'checkout_expired'];
+
 const COLUMNS = [
   'date',
   'type',
@@ -47,7 +50,7 @@ function buildTxnCells(txn, id, { formatAmount, formatLabel, formatTime }) {
     status: formatLabel(`txnStatuses.${txn.status}`),
     task: txn.taskTitle,
     member: txn.memberName,
-    reason: txn.reason,
+    reason: REASON_CODES.includes(txn.reason) ? formatLabel(`reasons.${txn.reason}`) : txn.reason,
     reference: txn.providerRef ?? txn.taskId ?? id,
     amount: formatAmount(txn.amount),
     balanceChange: formatAmount(getBalanceChange(txn)),
