@@ -323,7 +323,7 @@ components:
         description: Minor units of the manager's currency.,
       }
     Currency: { type: string, pattern: '^[A-Z]{3}$', description: ISO 4217. }
-    Time: { type: string, format: date-time }
+    Time: { type: string, format: date-time, description: From the year 2000 to 7 days ahead. }
     Score:
       { type: [integer, 'null'], minimum: 0, maximum: 100, description: Null under 5 closed tasks. }
     FileUrl:
@@ -662,7 +662,7 @@ components:
 
     ClusterUpdated:
       type: object
-      description: Keep the highest version of each managerId.
+      description: Keep the highest version of each managerId and of each memberId.
       required: [managerId, reliabilityScore, members, version]
       properties:
         managerId: { $ref: '#/components/schemas/Id' }
@@ -670,7 +670,10 @@ components:
           { $ref: '#/components/schemas/Score', description: Over the last 30 days. }
         members:
           type: array
-          description: Every active or suspended member, with a lifetime score.
+          maxItems: 250
+          description: >-
+            Active and suspended members, with a lifetime score. A larger cluster is split over
+            several events with the same version.
           items:
             type: object
             required: [memberId, applicantId, reliabilityScore]

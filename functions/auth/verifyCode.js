@@ -1,16 +1,22 @@
 import { randomBytes } from 'node:crypto';
 import { verifyCodeSchema } from '@vouchline/domain/signIn';
 import { collections } from '../lib/collections.js';
-import { auth } from '../lib/firebase.js';
+import { auth, firestore } from '../lib/firebase.js';
 import { URL_SIGNING_SECRET } from '../lib/params.js';
 import { assertValidSession } from '../lib/session.js';
 import { resolveRecipient } from './recipient.js';
 import { revokeAllSessions } from './revokeSessions.js';
 import { consumeSignInCode } from './signInCodes.js';
 
-async function unlinkPayoutAccount(uid) {
-  const wallet = await collections.wallets.doc(uid).get();
-  if (wallet.exists) await wallet.ref.update({ payoutAccount: null });
+async function unlinkPhoneAndPayoutAccount(uid) {
+  const manager = await collections.managers.doc(uid).get();
+  if (!manager.exists) return;
+
+  await firestore
+    .batch()
+    .update(manager.ref, { phone: null })
+    .update(collections.wallets.doc(uid), { payoutAccount: null })
+    .commit();
 }
 
 /** The user who registered an unconfirmed email may not own it, and must keep no access. */
@@ -21,7 +27,7 @@ async function resetCredentials({ uid, email, disabled }) {
     const password = randomBytes(32).toString('base64url');
     await auth.updateUser(uid, { email, password, phoneNumber: null });
     await revokeAllSessions(uid);
-    await unlinkPayoutAccount(uid);
+    await unlinkPhoneAndPayoutAccount(uid);
   } finally {
     await auth.updateUser(uid, { disabled });
   }

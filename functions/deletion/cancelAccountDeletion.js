@@ -12,9 +12,10 @@ async function cancelAccountDeletion({ transaction, managerId, now }) {
   const violation = findDeletionCancellationViolation(manager);
   if (violation) throw new PreconditionError(violation, { status: manager.status });
 
-  // No member is active, so no capacity is used and the manager cannot be restricted.
-  const status = isBondFunded(bond) ? 'active' : 'pending_bond';
-  transaction.update(collections.managers.doc(managerId), { status, erasureAt: null });
+  // The release of a fully forfeited bond can be approved after the deletion request.
+  const status = isBondFunded(bond) ? manager.statusBeforeDeletion : 'pending_bond';
+  const changes = { status, statusBeforeDeletion: null, erasureAt: null };
+  transaction.update(collections.managers.doc(managerId), changes);
   const target = { type: 'account', id: managerId };
   recordActivity(transaction, { managerId, type: 'deletion_cancelled', target }, now);
 }

@@ -18,6 +18,7 @@ async function requestAccountDeletion({ transaction, managerId, now }) {
 
   transaction.update(collections.managers.doc(managerId), {
     status: 'deletion_requested',
+    statusBeforeDeletion: account.manager.status,
     erasureAt: addHours(now, ERASURE_DELAY_DAYS * 24),
   });
   const target = { type: 'account', id: managerId };

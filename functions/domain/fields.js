@@ -17,10 +17,17 @@ export const amountSchema = z
   .positive('amount_not_positive')
   .max(MAX_AMOUNT, 'amount_above_maximum');
 
-export const dateTimeSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
+/** The minimum refuses the zero value of an unset time, such as 0001-01-01 or 1970-01-01. */
+export const dateTimeSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .pipe(z.date().min(new Date('2000-01-01'), 'time_too_early'));
 
 export function normalizeText(text) {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 export const normalizedTextSchema = z.string().overwrite(normalizeText);

@@ -30,7 +30,7 @@ export const codeRedeemedSchema = z.object({
   legalName: normalizedTextSchema.min(1, 'name_required').max(120, 'name_too_long'),
   idType: z.enum(['national_id', 'passport', 'driver_licence']),
   idNumber: z.string().overwrite(removeSeparators).min(4).max(64),
-  dob: z.iso.date(),
+  dob: z.iso.date().refine((date) => date >= '1900-01-01', 'date_too_early'),
   idImageUrl: fileUrlSchema,
   selfieUrl: fileUrlSchema,
   phone: phoneTextSchema.nullish(),

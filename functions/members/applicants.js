@@ -1,3 +1,4 @@
+import { startOfSecond } from 'date-fns';
 import { findDocument } from '../lib/documents.js';
 import { firestore } from '../lib/firebase.js';
 
@@ -11,13 +12,14 @@ export function findApplicant(reader, applicantId) {
   return findDocument(reader, applicants.doc(applicantId));
 }
 
-export function startActivePeriod(transaction, { applicant, manager, member }, startedAt) {
+export function startActivePeriod(transaction, { applicant, manager, member }, now) {
   const period = {
     memberId: member.id,
     managerId: manager.id,
     memberName: member.name,
     timeZone: manager.timeZone,
-    startedAt,
+    // The platform may send `assignedAt` in whole seconds, for a task that it assigns at once.
+    startedAt: startOfSecond(now),
     endedAt: null,
   };
   transaction.update(applicants.doc(applicant.id), {

@@ -1,4 +1,5 @@
 import { memberLimitChangedSchema } from '@vouchline/domain/members';
+import { startOfSecond } from 'date-fns';
 import { restrictIfOverCapacity } from '../bonds/restriction.js';
 import { recordActivity } from '../lib/activity.js';
 import { collections } from '../lib/collections.js';
@@ -20,7 +21,8 @@ async function loadCurrentMember(transaction, applicantId) {
 async function changeMemberLimit({ transaction, data, timestamp, now }) {
   const { applicantId, operatingLimit } = data;
   const member = await loadCurrentMember(transaction, applicantId);
-  if (member.limitChangedAt && timestamp < member.limitChangedAt) return;
+  // An event from before the approval concerns an earlier membership, in another cluster.
+  if (timestamp < (member.limitChangedAt ?? startOfSecond(member.joinedAt))) return;
   const { manager, bond } = await loadCluster(transaction, member.managerId);
 
   const isOverLimit = member.liveValue > operatingLimit;

@@ -1,6 +1,5 @@
 import { getMemberLimit } from '@vouchline/domain/capacity';
 import { EMPTY_FIGURES } from '@vouchline/domain/taskFigures';
-import { startOfSecond } from 'date-fns';
 import { collections } from '../lib/collections.js';
 import { startActivePeriod } from './applicants.js';
 import { countActiveMember, publishMember } from './membership.js';
@@ -38,8 +37,7 @@ export function createMember(transaction, { manager, bond, config, request, appl
 
   const member = { ...fields, id: reference.id };
   countActiveMember(transaction, { bond, member }, 1, now);
-  // The platform may send `assignedAt` in whole seconds, for a task assigned right after approval.
-  startActivePeriod(transaction, { applicant, manager, member }, startOfSecond(now));
+  startActivePeriod(transaction, { applicant, manager, member }, now);
   publishMember(transaction, member, now);
   return member.id;
 }

@@ -1,3 +1,4 @@
+import { updateBond } from '../bonds/updateBond.js';
 import { collections } from '../lib/collections.js';
 import { incrementClusterCounters } from '../managers/cluster.js';
 import { enqueuePlatformEvent } from '../platform/outbox.js';
@@ -6,9 +7,7 @@ const COUNTER_FIELDS = { agent: 'activeAgentCount', rider: 'activeRiderCount' };
 
 /** Returns the bond after the change. */
 export function adjustUsedCapacity(transaction, bond, delta, now) {
-  const changes = { usedCapacity: bond.usedCapacity + delta, updatedAt: now };
-  transaction.update(collections.bonds.doc(bond.id), changes);
-  return { ...bond, ...changes };
+  return updateBond(transaction, bond, { usedCapacity: bond.usedCapacity + delta }, now);
 }
 
 /** Adds (`delta` 1) or subtracts (`delta` -1) a member in the used capacity and the counters. */

@@ -11,6 +11,7 @@ import {
 import { firestore } from '../lib/firebase.js';
 import { computeHash } from '../lib/hashing.js';
 import { EVENT_HANDLERS } from './eventHandlers.js';
+import { assertTimeNotInFuture } from './eventTime.js';
 
 const RETENTION_DAYS = 30;
 
@@ -43,6 +44,7 @@ async function replyOnce(eventId, now, transact) {
 }
 
 async function applyEvent(eventId, { type, timestamp, data }, now) {
+  assertTimeNotInFuture('timestamp', timestamp, now);
   const handler = EVENT_HANDLERS[type];
   const context = { data, timestamp, now };
 

@@ -6,6 +6,7 @@ import { collections } from '../lib/collections.js';
 import { findDocuments } from '../lib/documents.js';
 import { NotFoundError, PreconditionError } from '../lib/errors.js';
 import { applicants } from '../members/applicants.js';
+import { assertTimeNotInFuture } from '../platform/eventTime.js';
 import { incrementTotals } from './incrementTotals.js';
 import { recordTaskActivity } from './recordTaskActivity.js';
 
@@ -26,6 +27,10 @@ function getMembership({ activePeriods }, storedTask, { taskId, assignedAt }) {
 
 /** Reads no document that other tasks write, so concurrent events of one cluster do not contend. */
 export async function updateTask({ transaction, data, now }) {
+  for (const field of ['assignedAt', 'updatedAt']) {
+    assertTimeNotInFuture(`data.${field}`, data[field], now);
+  }
+
   const taskReference = collections.tasks.doc(data.taskId);
   const applicantReference = applicants.doc(data.applicantId);
   const [storedTask, storedEarning, applicant, storedConfig] = await findDocuments(transaction, [
@@ -35,6 +40,10 @@ export async function updateTask({ transaction, data, now }) {
     configReference,
   ]);
   if (!applicant) throw new NotFoundError(applicantReference.path);
+  // Erasure deletes a task and keeps its earning, which belongs to the erased manager.
+  if (storedEarning && !storedTask) {
+    throw new PreconditionError('task_applicant_changed', { taskId: data.taskId });
+  }
 
   const { managerId, memberId, memberName, timeZone } = getMembership(applicant, storedTask, data);
   const { id, ...fields } = {

@@ -6,13 +6,14 @@ import { eraseDeletedManagers } from '../../functions/deletion/eraseDeletedManag
 import { requestAccountDeletionAction } from '../../functions/deletion/requestAccountDeletion.js';
 import { collections } from '../../functions/lib/collections.js';
 import { auth } from '../../functions/lib/firebase.js';
+import { suspendMemberAction } from '../../functions/members/changeMemberStatus.js';
 import {
   configurePlatform,
   createFundedManager,
   createUnfundedManager,
   startTopUp,
 } from './support/managers.js';
-import { createCode, createPendingRequest } from './support/members.js';
+import { createActiveMember, createCode, createPendingRequest } from './support/members.js';
 
 const BOND_AMOUNT = 5_000_000;
 
@@ -97,6 +98,18 @@ test('a cancellation restores the status and prevents erasure', async () => {
   await eraseDeletedManagers({ now: addDays(new Date(), 31) });
 
   expect(await readManager()).toMatchObject({ status: 'pending_bond', erasureAt: null });
+});
+
+test('a cancellation does not lift a restriction', async () => {
+  managerId = await createFundedManager(BOND_AMOUNT);
+  const { memberId } = await createActiveMember(managerId);
+  await sendEvent('bond.penalized', { managerId, amount: BOND_AMOUNT, reason: 'Lost goods' });
+  await callAction(suspendMemberAction, managerId, { memberId, reason: 'Lost the goods.' });
+  await requestDeletion();
+
+  await cancelDeletion();
+
+  expect(await readManager()).toMatchObject({ status: 'restricted' });
 });
 
 test('nothing is erased before 30 days', async () => {

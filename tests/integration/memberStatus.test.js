@@ -1,4 +1,4 @@
-import { addHours, addMinutes } from 'date-fns';
+import { addHours, addMinutes, startOfSecond, subMinutes } from 'date-fns';
 import { callAction, listRecords, readRecord, sendEvent } from '../../dev/server.js';
 import { collections } from '../../functions/lib/collections.js';
 import {
@@ -7,6 +7,7 @@ import {
   suspendMemberAction,
 } from '../../functions/members/changeMemberStatus.js';
 import { retryOutbox } from '../../functions/platform/outbox.js';
+import { expectLog } from './support/logs.js';
 import { configurePlatform, createFundedManager } from './support/managers.js';
 import { createActiveMember } from './support/members.js';
 import { useSimulator } from './support/simulator.js';
@@ -46,6 +47,7 @@ function listSuspensionEvents() {
 }
 
 test('a suspension frees capacity at once and reaches the platform after an outage', async () => {
+  expectLog(/WARNING.*status=503/);
   simulator.events.setOutage(true);
 
   await changeStatus(suspendMemberAction);
@@ -73,7 +75,7 @@ test("a status change stores its reason and adds it to the member's history", as
 
 test('a reinstatement uses capacity again and starts a new active period', async () => {
   const suspendedAt = addHours(new Date(), 1);
-  const reinstatedAt = addHours(new Date(), 2);
+  const reinstatedAt = startOfSecond(addHours(new Date(), 2));
 
   await changeStatus(suspendMemberAction, suspendedAt);
   await changeStatus(reinstateMemberAction, reinstatedAt);
@@ -137,6 +139,12 @@ describe('member.limit_changed', () => {
     await changeLimit(member, 2_000_000);
 
     expect(await readUsage()).toMatchObject({ usedCapacity: 0 });
+  });
+
+  test('ignores an event that is older than the membership', async () => {
+    await changeLimit(member, CAPACITY + 1, subMinutes(new Date(), 1));
+
+    expect(await readUsage()).toMatchObject({ usedCapacity: MEMBER_LIMIT });
   });
 
   test('ignores an event that is older than the applied one', async () => {

@@ -76,6 +76,7 @@ test('replies 404 to an unknown code', async () => {
 test.each([
   ['selfieUrl', '/files/../payments/1'],
   ['dob', '2999-01-01'],
+  ['dob', '0001-01-01'],
   ['phone', '0803'],
 ])('refuses %s=%s, names the field and uses nothing', async (field, value) => {
   const reply = await redeemCode(code, { [field]: value });

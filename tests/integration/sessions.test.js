@@ -4,10 +4,15 @@ import { revokeSessionsAction } from '../../functions/auth/revokeSessions.js';
 import { collections } from '../../functions/lib/collections.js';
 import { auth } from '../../functions/lib/firebase.js';
 import { assertValidSession } from '../../functions/lib/session.js';
+import { createManagerAction } from '../../functions/managers/createManager.js';
+import { configurePlatform } from './support/managers.js';
+import { linkBankAccount } from './support/money.js';
 import { generateEmailRecipient, requestCode, verifyCode } from './support/signIn.js';
 import { useSimulator } from './support/simulator.js';
 
 const simulator = useSimulator();
+
+beforeAll(() => configurePlatform());
 
 function buildSession(uid) {
   return { uid, token: { auth_time: getUnixTime(new Date()) } };
@@ -51,11 +56,21 @@ test('anyone else who confirms the email resets its credentials and sessions', a
 
 test('anyone else who confirms the email does not inherit its payout account', async () => {
   const { uid, verification } = await createPasswordAccount();
-  await collections.wallets.doc(uid).set({ payoutAccount: { maskedNumber: '••••6789' } });
+  await callAction(createManagerAction, uid);
+  await linkBankAccount(uid);
 
   await verifyCode(verification);
 
   expect(await readRecord('wallets', uid)).toMatchObject({ payoutAccount: null });
+});
+
+test('a phone number that the reset unlinks is also removed from the manager', async () => {
+  const { uid, verification } = await createPasswordAccount({ phoneNumber: '+2348030000151' });
+  await callAction(createManagerAction, uid);
+
+  await verifyCode(verification);
+
+  expect(await readRecord('managers', uid)).toMatchObject({ phone: null });
 });
 
 test('a code for a confirmed email keeps the password', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addHours, addMinutes } from 'date-fns';
+import { addHours, addMilliseconds, addMinutes } from 'date-fns';
 import { callAction, listRecords, readRecord } from '../../dev/server.js';
 import {
   reinstateMemberAction,
@@ -101,6 +101,23 @@ test('a task assigned during a suspension is refused after the reinstatement too
 
   const update = { assignedAt: addMinutes(NOW, 5), now: addMinutes(NOW, 20) };
   expect(await sendTaskUpdate(applicantId, update)).toMatchObject({ status: 409 });
+});
+
+test('accepts a task assigned in the second of a reinstatement, in whole seconds', async () => {
+  const assignedAt = addMinutes(NOW, 10);
+  await changeStatus(suspendMemberAction, NOW);
+  await changeStatus(reinstateMemberAction, addMilliseconds(assignedAt, 300));
+
+  expect(await sendTaskUpdate(applicantId, { now: assignedAt })).toMatchObject({ status: 200 });
+});
+
+test.each([
+  ['0001-01-01T00:00:00Z', 'time_too_early'],
+  ['2062-03-31T09:00:00Z', 'time_in_future'],
+])('rejects updatedAt=%s as %s', async (updatedAt, reason) => {
+  const reply = await sendTaskUpdate(applicantId, { status: 'verified', updatedAt, now: NOW });
+
+  expect(reply).toEqual({ status: 400, body: { field: 'data.updatedAt', reason } });
 });
 
 test('a task that is first delivered late earns for the cluster it was assigned in', async () => {
