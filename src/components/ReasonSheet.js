@@ -53,9 +53,9 @@ function DiscardPrompt({ onKeep, onDiscard }) {
 
 /**
  * States the consequence of a mutation and passes a valid reason to `onSubmit`. Closing with typed
- * text asks first. Other props go to its MutationButton.
+ * text asks first. `children` go above the consequence; other props go to its MutationButton.
  */
-export function ReasonSheet({ title, body, onSubmit, onClose, ...buttonProps }) {
+export function ReasonSheet({ title, body, onSubmit, onClose, children, ...buttonProps }) {
   const { t } = useTranslation('members');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, handleSubmit } = useForm({
@@ -80,6 +80,7 @@ export function ReasonSheet({ title, body, onSubmit, onClose, ...buttonProps }) 
         <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
       ) : (
         <>
+          {children}
           <Text color="secondary">{body}</Text>
           <ReasonField control={control} characterCount={characterCount} />
           <MutationButton

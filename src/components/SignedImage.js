@@ -71,7 +71,7 @@ export function SignedImage({ images, index, label, onPress, style }) {
       {status === 'ready' && (
         <Image
           testID="signed-image"
-          alt=""
+          accessibilityLabel=""
           source={{ uri: url }}
           // Identity documents must not reach the phone's disk.
           cachePolicy="none"

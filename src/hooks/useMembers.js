@@ -2,8 +2,6 @@ import { usePagedQuery } from './usePagedQuery';
 import { useQuery } from './useQuery';
 import { useRecord } from './useRecord';
 
-export const TREND_WEEK_COUNT = 5;
-
 const DECISION_PAGE_SIZE = 5;
 const DECISION_TYPES = [
   'request_approved',
@@ -21,19 +19,6 @@ export function useMemberList() {
 
 export function useMember(memberId) {
   return useRecord('members', memberId);
-}
-
-/** A week without a closed task has no record, so the result can reach further back. */
-export function useMemberWeeks(memberId) {
-  return useQuery({
-    collection: 'periodTotals',
-    where: [
-      ['memberId', '==', memberId],
-      ['period', '==', 'week'],
-    ],
-    orderBy: [['startDate', 'desc']],
-    limit: TREND_WEEK_COUNT,
-  });
 }
 
 export function useMemberDecisions(memberId) {

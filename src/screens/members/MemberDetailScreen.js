@@ -9,7 +9,6 @@ import { Screen } from '../../components/Screen';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import { useMember } from '../../hooks/useMembers';
-import { MemberMenuSheet } from './MemberMenuSheet';
 import { MemberProfile } from './MemberProfile';
 import { PersonHeaderSkeleton } from './PersonHeader';
 import { StatusChangeSheet } from './StatusChangeSheet';
@@ -28,20 +27,29 @@ export function MemberDetailScreen({ route }) {
   const { t } = useTranslation('members');
   const account = useAccount();
   const query = useMember(route.params.memberId);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [nextStatus, setNextStatus] = useState(null);
+  const [offeredStatuses, setOfferedStatuses] = useState(null);
   const member = query.data;
 
-  const menuButton = member?.status === 'active' && (
-    <IconButton icon={Ellipsis} label={t('menu.open')} onPress={() => setIsMenuOpen(true)} />
+  const statusButton = member?.status === 'active' && (
+    <IconButton
+      icon={Ellipsis}
+      label={t('change.open')}
+      onPress={() => setOfferedStatuses(['suspended', 'removed'])}
+    />
   );
   const footer = member?.status === 'suspended' && (
     <VouchActions
       namespace="members"
       violation={findStatusChangeViolation({ ...account, member }, 'active')}
       topUpAmount={getTopUpForLimit(account.bond, member.operatingLimit)}
-      rejectAction={{ label: t('change.removed.open'), onPress: () => setNextStatus('removed') }}
-      vouchAction={{ label: t('change.active.open'), onPress: () => setNextStatus('active') }}
+      rejectAction={{
+        label: t('change.removed.open'),
+        onPress: () => setOfferedStatuses(['removed']),
+      }}
+      vouchAction={{
+        label: t('change.active.open'),
+        onPress: () => setOfferedStatuses(['active']),
+      }}
     />
   );
 
@@ -50,19 +58,18 @@ export function MemberDetailScreen({ route }) {
       isList={Boolean(member)}
       title={t('detailTitle')}
       query={query}
-      action={menuButton}
+      action={statusButton}
       footer={footer}
     >
       <QueryState query={query} skeleton={SKELETON}>
         {() => (
           <>
             <MemberProfile key={member.id} member={member} />
-            {isMenuOpen && <MemberMenuSheet member={member} onClose={() => setIsMenuOpen(false)} />}
-            {nextStatus && (
+            {offeredStatuses && (
               <StatusChangeSheet
                 member={member}
-                nextStatus={nextStatus}
-                onClose={() => setNextStatus(null)}
+                statuses={offeredStatuses}
+                onClose={() => setOfferedStatuses(null)}
               />
             )}
           </>

@@ -1,22 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { getReliability } from '@vouchline/domain/reliability';
 import { MIN_CLOSED_TASK_COUNT } from '@vouchline/domain/taskFigures';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Star from 'lucide-react-native/icons/star';
 import Target from 'lucide-react-native/icons/target';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { ScoreRing } from '../../components/ScoreRing';
+import { Sheet } from '../../components/Sheet';
 import { StatTile } from '../../components/StatTile';
 import { useFormat } from '../../hooks/useFormat';
+import { ScoreParts } from '../reliability/ScoreParts';
 
 export function MemberFigures({ member }) {
   const { t } = useTranslation('members');
   const { formatNumber, formatPercent, formatRating } = useFormat();
-  const navigation = useNavigation();
+  const [isScoreSheetOpen, setIsScoreSheetOpen] = useState(false);
   const reliability = getReliability(member);
 
   return (
@@ -46,9 +48,14 @@ export function MemberFigures({ member }) {
               ? t('figures.reliabilityScope')
               : t('figures.noScore', { taskCount: MIN_CLOSED_TASK_COUNT })
           }
-          onPress={() => navigation.navigate('Reliability')}
+          onPress={() => setIsScoreSheetOpen(true)}
         />
       </RowGroup>
+      {isScoreSheetOpen && (
+        <Sheet title={t('figures.reliability')} onClose={() => setIsScoreSheetOpen(false)}>
+          <ScoreParts figures={member} parts={reliability?.parts} />
+        </Sheet>
+      )}
     </>
   );
 }

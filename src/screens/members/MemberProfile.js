@@ -6,7 +6,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useFormat } from '../../hooks/useFormat';
-import { useMemberDecisions, useMemberWeeks } from '../../hooks/useMembers';
+import { useMemberDecisions } from '../../hooks/useMembers';
+import { useMemberWeeks } from '../../hooks/usePeriodTotals';
 import { useMemberTasks } from '../../hooks/useTasks';
 import { TaskRow } from '../live/TaskRow';
 import { ContactButtons } from './ContactButtons';
@@ -16,13 +17,13 @@ import { MemberMoney } from './MemberMoney';
 import { MemberNotices } from './MemberNotices';
 import { MemberStatusBadge } from './MemberStatusBadge';
 import { PersonHeader } from './PersonHeader';
-import { WeeklyTrend } from './WeeklyTrend';
+import { TREND_WEEK_COUNT, WeeklyTrend } from './WeeklyTrend';
 
 export function MemberProfile({ member }) {
   const { t } = useTranslation('members');
   const { formatDate } = useFormat();
   // The list remounts its header when the first tasks load, so the header's queries are held here.
-  const weeksQuery = useMemberWeeks(member.id);
+  const weeksQuery = useMemberWeeks(member.id, TREND_WEEK_COUNT);
   const decisionsQuery = useMemberDecisions(member.id);
   const tasksQuery = useMemberTasks(member.id);
 

@@ -10,6 +10,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { findVouchingRemedy } from './vouchingRemedy';
 
+// The footer is pinned: at a larger scale it would cover the content of a 320-point screen.
+const MAX_REASON_SCALE = 1.3;
+
 function DisabledReason({ message, remedy }) {
   const { t } = useTranslation('members');
   const navigation = useNavigation();
@@ -21,6 +24,7 @@ function DisabledReason({ message, remedy }) {
         color="secondary"
         align={remedy ? 'left' : 'center'}
         aria-live="polite"
+        maxFontSizeMultiplier={MAX_REASON_SCALE}
         style={styles.message}
       >
         {message}

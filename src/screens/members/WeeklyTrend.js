@@ -11,10 +11,11 @@ import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
-import { TREND_WEEK_COUNT } from '../../hooks/useMembers';
 import { useNow } from '../../hooks/useNow';
 import { listRecentWeeks } from './recentWeeks';
 import { SectionPlaceholder } from './SectionPlaceholder';
+
+export const TREND_WEEK_COUNT = 5;
 
 function WeekFigure({ label, value }) {
   return (

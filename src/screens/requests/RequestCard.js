@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { getRequestStatus } from '@vouchline/domain/requests';
 import { differenceInHours } from 'date-fns/differenceInHours';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -70,7 +68,6 @@ export const RequestCard = memo(function RequestCard({ request }) {
             {subtitle}
           </Text>
         </Column>
-        <Icon icon={ChevronRight} color="secondary" />
       </Row>
       <Row isWrapping justify="space-between">
         {status === 'pending' ? (
