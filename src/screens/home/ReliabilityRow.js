@@ -11,14 +11,13 @@ export function ReliabilityRow() {
   const navigation = useNavigation();
   const { data } = useClusterReliability();
   const score = data?.reliability?.score ?? null;
-  const summary = [data && t(`bands.${getScoreBand(score)}`), t('window')];
 
   return (
     <RowGroup>
       <ListRow
         leading={<ScoreRing score={score} />}
         title={t('title')}
-        subtitle={summary.filter(Boolean).join(' · ')}
+        subtitle={data ? t('summary', { band: t(`bands.${getScoreBand(score)}`) }) : t('window')}
         onPress={() => navigation.navigate('Reliability')}
       />
     </RowGroup>
