@@ -7,6 +7,8 @@ export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PORTS.expo}`;
 
 const PREVIEW_DIRECTORY = path.resolve('dev/app/dist');
 
+const UNSUBSCRIBE_DELAY_MS = 300;
+
 export const LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
   // Only loopback resolves: Firestore probes an outside host when it is offline.
@@ -30,4 +32,11 @@ export function servePreview(context) {
     const isAsset = path.extname(filePath) !== '' && existsSync(filePath);
     return route.fulfill({ path: isAsset ? filePath : path.join(PREVIEW_DIRECTORY, 'index.html') });
   });
+}
+
+/** Ends the page's Firestore listeners. Left open, they slow every later write in the emulator. */
+export async function stopListeners(page) {
+  if (!page.url().startsWith(PREVIEW_URL)) return;
+  await page.evaluate(() => window.dispatchEvent(new Event('stoplisteners')));
+  await page.waitForTimeout(UNSUBSCRIBE_DELAY_MS);
 }

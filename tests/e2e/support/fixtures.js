@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { servePreview } from './browser.js';
+import { servePreview, stopListeners } from './browser.js';
 
 export { expect };
 
@@ -10,6 +10,7 @@ export const test = baseTest.extend({
     context.on('weberror', (webError) => pageErrors.push(webError.error()));
     await servePreview(context);
     await provide(context);
+    await Promise.all(context.pages().map(stopListeners));
     expect(pageErrors).toEqual([]);
   },
 });
