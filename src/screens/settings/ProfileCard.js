@@ -17,9 +17,9 @@ export function ProfileCard({ onPress }) {
   return (
     <Card aria-label={t('profile.open', { name: displayName })} onPress={onPress}>
       <Row gap="md">
-        <Avatar name={displayName} tone="accent" size={56} />
+        <Avatar name={displayName} tone="accent" size={48} />
         <Column isFlexible>
-          <Text variant="subheading" numberOfLines={3}>
+          <Text variant="button" numberOfLines={2}>
             {displayName}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>

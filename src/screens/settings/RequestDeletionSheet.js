@@ -1,10 +1,14 @@
 import { ERASURE_DELAY_DAYS } from '@vouchline/domain/deletion';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { MutationButton } from '../../components/MutationButton';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { useCallable } from '../../hooks/useMutation';
 import { useToast } from '../../hooks/useToast';
-import { ConfirmIdentitySheet } from '../signIn/ConfirmIdentitySheet';
+import { ReauthenticationForm } from '../signIn/ReauthenticationForm';
 
 export function RequestDeletionSheet({ onClose }) {
   const { t } = useTranslation('settings');
@@ -24,22 +28,27 @@ export function RequestDeletionSheet({ onClose }) {
     onClose();
   }
 
+  // Both steps render one Sheet, because iOS cannot present a modal while another is closing.
+  if (isConfirmingIdentity) {
+    return (
+      <Sheet hasUnsavedInput title={t('signIn:confirmIdentity.title')} onClose={onClose}>
+        <ReauthenticationForm onConfirmed={requestDeletion} />
+      </Sheet>
+    );
+  }
   return (
-    <ConfirmSheet
-      title={t('deletion.confirmTitle')}
-      body={t('deletion.confirmBody', { days: ERASURE_DELAY_DAYS })}
-      mutation={deletionRequest}
-      namespace="settings"
-      label={t('deletion.confirm')}
-      onPress={requestDeletion}
-      onClose={onClose}
-    >
-      {isConfirmingIdentity && (
-        <ConfirmIdentitySheet
-          onConfirmed={requestDeletion}
-          onClose={() => setIsConfirmingIdentity(false)}
+    <Sheet title={t('deletion.confirmTitle')} onClose={onClose}>
+      <Text color="secondary">{t('deletion.confirmBody', { days: ERASURE_DELAY_DAYS })}</Text>
+      <Column gap="xs">
+        <MutationButton
+          mutation={deletionRequest}
+          namespace="settings"
+          variant="danger"
+          label={t('deletion.confirm')}
+          onPress={requestDeletion}
         />
-      )}
-    </ConfirmSheet>
+        <Button variant="plain" label={t('actions.cancel')} onPress={onClose} />
+      </Column>
+    </Sheet>
   );
 }
