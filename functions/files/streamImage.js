@@ -8,6 +8,9 @@ import { fetchFromPlatform, PlatformError } from '../platform/client.js';
 
 const FUNCTION_NAME = 'getImage';
 
+// The timeout includes the body, which is read at the speed of the phone's connection.
+const IMAGE_TIMEOUT_MS = 55_000;
+
 const RESPONSE_HEADERS = {
   'cache-control': 'private, no-store',
   'x-content-type-options': 'nosniff',
@@ -27,7 +30,7 @@ async function isRequestPending(requestId, now) {
 
 async function fetchImage(path) {
   try {
-    const { headers, body } = await fetchFromPlatform('GET', path);
+    const { headers, body } = await fetchFromPlatform('GET', path, { timeoutMs: IMAGE_TIMEOUT_MS });
     const contentType = headers.get('content-type') ?? '';
     if (/^image\/[\w.+-]+(;[^,]*)?$/i.test(contentType)) return { contentType, body };
 

@@ -18,13 +18,13 @@ export class PlatformError extends HttpsError {
 }
 
 /** Sends an authenticated request to `PLATFORM_BASE_URL`; redirects are not followed. */
-export async function fetchFromPlatform(method, path, { body, headers } = {}) {
+export async function fetchFromPlatform(method, path, { body, headers, timeoutMs = TIMEOUT_MS }) {
   const response = await fetch(`${PLATFORM_BASE_URL.value()}${path}`, {
     method,
     body,
     headers: { authorization: `Bearer ${PLATFORM_API_TOKEN.value()}`, ...headers },
     redirect: 'error',
-    signal: AbortSignal.timeout(TIMEOUT_MS),
+    signal: AbortSignal.timeout(timeoutMs),
   }).catch((cause) => {
     throw new PlatformError({ method, path, cause });
   });
