@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getRequestStatus } from '@vouchline/domain/requests';
-import { differenceInHours } from 'date-fns/differenceInHours';
+import { addDays } from 'date-fns/addDays';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
@@ -13,12 +13,12 @@ import { useNow } from '../../hooks/useNow';
 import { KYC_APPEARANCES, OUTCOME_APPEARANCES } from './requestAppearance';
 import { useApplicant } from './useApplicant';
 
-const EXPIRY_WARNING_HOURS = 48;
+const EXPIRY_WARNING_DAYS = 3;
 
 function PendingStatus({ request, now }) {
   const { t } = useTranslation('requests');
   const { formatTimeLeft } = useFormat();
-  const isExpiring = differenceInHours(request.expiresAt, now) < EXPIRY_WARNING_HOURS;
+  const isExpiring = request.expiresAt <= addDays(now, EXPIRY_WARNING_DAYS);
 
   return (
     <>

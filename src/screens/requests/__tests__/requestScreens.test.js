@@ -34,9 +34,9 @@ describe('list', () => {
   test('shows a decided request whose name was erased', async () => {
     await renderScreen(RequestsScreen, { collections: { requests } });
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Decided' }));
+    await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Decided' })));
 
-    expect(await screen.findByText('Former applicant')).toBeOnTheScreen();
+    expect(screen.getByText('Former applicant')).toBeOnTheScreen();
   });
 
   test('offers a new code when no request is pending', async () => {
