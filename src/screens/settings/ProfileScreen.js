@@ -61,6 +61,11 @@ export function ProfileScreen({ navigation }) {
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
 
+  function discardChange() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
   return (
     <Screen
       title={t('profile.title')}
@@ -96,7 +101,7 @@ export function ProfileScreen({ navigation }) {
           body={t('profile.discardBody')}
           label={t('profile.discard')}
           cancelLabel={t('profile.keepEditing')}
-          onPress={() => navigation.dispatch(blockedAction)}
+          onPress={discardChange}
           onClose={() => setBlockedAction(null)}
         />
       )}
