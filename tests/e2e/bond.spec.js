@@ -37,6 +37,7 @@ test('the suggested top-up lifts the restriction that a penalty caused', async (
   const { managerId, ...login } = await createFundedManager();
   const { memberId } = await addMember(managerId, { legalName: 'Tunde Bakare' });
   await openApp(page, login, '/wallet');
+  await getText(page, 'Active', { exact: true }).waitFor();
 
   await sendCommand('penalizeBond', {
     managerId,
