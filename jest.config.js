@@ -16,6 +16,8 @@ const TRANSFORMED_PACKAGES = [
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
+    // React flushes its work in these callbacks; faked, they block the next test's render.
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     roots: ['<rootDir>/src'],
     setupFilesAfterEnv: ['<rootDir>/tests/screens/setup.js'],
     moduleNameMapper: {

@@ -5,6 +5,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { SPACING, TEXT_STYLES } from '../constants/theme';
@@ -36,7 +37,7 @@ export function MainTabs() {
       ),
       tabBarActiveTintColor: colors.primary,
       tabBarInactiveTintColor: colors.secondary,
-      tabBarLabelStyle: TEXT_STYLES.tab,
+      tabBarLabelStyle: styles.label,
       tabBarLabelPosition: 'below-icon',
       tabBarAllowFontScaling: false,
       tabBarHideOnKeyboard: true,
@@ -59,3 +60,8 @@ export function MainTabs() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends over the tab's own padding, which would cut an eight-letter label at 320 points.
+  label: { ...TEXT_STYLES.tab, minWidth: 62, textAlign: 'center' },
+});

@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy';
+import { assertQueryIndexed } from '../indexes/assertQueryIndexed';
 
 const OPERATORS = {
   '==': (actual, expected) => actual === expected,
@@ -18,6 +19,10 @@ function runQuery(records, { id, where = [], orderBy: orders = [], limit }) {
   const fields = orders.map(([field]) => field);
   const directions = orders.map(([, direction]) => direction);
   return orderBy(matches, fields, directions).slice(0, limit);
+}
+
+function assertDescriptorIndexed({ id, where = [], ...descriptor }) {
+  if (!id) assertQueryIndexed({ ...descriptor, where: [['managerId', '=='], ...where] });
 }
 
 function stampRecord(record) {
@@ -62,6 +67,7 @@ export function createMemoryDatabase(initialCollections) {
     setCollection,
     saveRecord,
     subscribe(listener) {
+      assertDescriptorIndexed(listener.descriptor);
       listeners.add(listener);
       Promise.resolve().then(() => listeners.has(listener) && notifyListener(listener));
       return () => listeners.delete(listener);

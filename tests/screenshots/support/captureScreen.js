@@ -2,26 +2,40 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 const REGULAR = { width: 390, height: 844 };
+const LARGE = { width: 430, height: 932 };
 const SMALL = { width: 320, height: 568 };
 
 // The last variant is the default, which restores the page for the test's next step.
 const VARIANTS = [
-  { suffix: '320-fr', viewport: SMALL, colorScheme: 'light', language: 'fr' },
-  { suffix: '320-dark', viewport: SMALL, colorScheme: 'dark', language: 'en' },
-  { suffix: '390-dark', viewport: REGULAR, colorScheme: 'dark', language: 'en' },
-  { suffix: '390-light', viewport: REGULAR, colorScheme: 'light', language: 'en' },
+  { suffix: '430-sw-200', viewport: LARGE, appearance: 'light', language: 'sw', textScale: 2 },
+  { suffix: '320-fr', viewport: SMALL, appearance: 'light', language: 'fr' },
+  { suffix: '320-dark', viewport: SMALL, appearance: 'dark', language: 'en' },
+  { suffix: '390-dark', viewport: REGULAR, appearance: 'dark', language: 'en' },
+  { suffix: '390-light', viewport: REGULAR, appearance: 'light', language: 'en' },
 ];
 
 const LAYOUT_DELAY_MS = 300;
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
-function setLanguage(page, language) {
-  return page.evaluate((nextLanguage) => {
+function setPreferences(page, preferences) {
+  return page.evaluate((changes) => {
     const { state } = JSON.parse(localStorage.getItem('preferences')) ?? {};
-    const preferences = { state: { ...state, language: nextLanguage }, version: 1 };
-    localStorage.setItem('preferences', JSON.stringify(preferences));
+    localStorage.setItem(
+      'preferences',
+      JSON.stringify({ state: { ...state, ...changes }, version: 1 }),
+    );
     window.dispatchEvent(new StorageEvent('storage', { key: 'preferences' }));
-  }, language);
+  }, preferences);
+}
+
+/** Approximates the phone's text size setting. Avatars and tab labels do not scale there either. */
+function setTextScale(page, textScale) {
+  return page.evaluate((zoom) => {
+    const styleSheet = new CSSStyleSheet();
+    const fixedText = '[dir="auto"] *, [aria-hidden="true"] *, a[role="tab"] *';
+    styleSheet.insertRule(`[dir="auto"]:not(${fixedText}) { zoom: ${zoom} }`);
+    document.adoptedStyleSheets = [styleSheet];
+  }, textScale);
 }
 
 async function listSeriousViolations(page) {
@@ -33,10 +47,10 @@ async function listSeriousViolations(page) {
 
 /** Saves `screenshots/<name>.<variant>.png` for each variant, and checks the screen with axe. */
 export async function captureScreen(page, name) {
-  for (const { suffix, viewport, colorScheme, language } of VARIANTS) {
+  for (const { suffix, viewport, textScale = 1, ...preferences } of VARIANTS) {
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await setLanguage(page, language);
+    await setPreferences(page, preferences);
+    await setTextScale(page, textScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
   }
