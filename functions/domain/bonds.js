@@ -3,6 +3,9 @@ import { amountSchema, idSchema, normalizedTextSchema, TEXT_LIMITS } from './fie
 import { MAX_AMOUNT } from './money.js';
 import { paymentRequestSchema } from './wallet.js';
 
+/** The platform's payment page redirects here, which closes the app's browser. */
+export const CHECKOUT_RETURN_URL = 'vouchline://checkout';
+
 export const startBondCheckoutSchema = paymentRequestSchema;
 
 export const bondPenalizedSchema = z.object({

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import { getMemberLimit } from './capacity.js';
 import { findCodeCreationViolation, findCodeViolation, normalizeCode } from './codes.js';
@@ -8,6 +9,7 @@ import { phoneTextSchema } from './signIn.js';
 export const REQUEST_EXPIRY_DAYS = 14;
 export const KYC_RETENTION_DAYS = 90;
 
+const EXPIRY_WARNING_DAYS = 3;
 const MAX_VISIBLE_ID_LENGTH = 4;
 
 const fileUrlSchema = z.string().trim().max(2048);
@@ -46,6 +48,11 @@ export function maskIdNumber(idNumber) {
 /** Returns the status at `now`, which can be `expired` before the scheduled job stores it. */
 export function getRequestStatus(request, now) {
   return request.status === 'pending' && now >= request.expiresAt ? 'expired' : request.status;
+}
+
+export function isRequestExpiringSoon(request, now) {
+  const isPending = getRequestStatus(request, now) === 'pending';
+  return isPending && request.expiresAt <= addDays(now, EXPIRY_WARNING_DAYS);
 }
 
 /** Returns why the request is no longer pending. This is the only rule for a decline. */

@@ -1,3 +1,4 @@
+import { CHECKOUT_RETURN_URL } from '@vouchline/domain/bonds';
 import { z } from 'zod';
 import { collections } from '../lib/collections.js';
 import { loadDocument } from '../lib/documents.js';
@@ -6,8 +7,6 @@ import { callPlatform } from '../platform/client.js';
 import { payoutTokens } from '../wallet/payoutTokens.js';
 import { isPlatformRefusal } from './refusal.js';
 import { applyPaymentResult } from './settlePayment.js';
-
-const CHECKOUT_RETURN_URL = 'vouchline://checkout';
 
 const payoutReplySchema = z.object({ providerRef: z.string() });
 const checkoutReplySchema = payoutReplySchema.extend({

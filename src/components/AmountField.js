@@ -3,7 +3,7 @@ import { NUMBER_FORMATS } from '@vouchline/domain/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import { INPUT_STYLE, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
 import { useAccount } from '../hooks/useAccount';
 import { useColors } from '../hooks/useTheme';
 import { Card } from './Card';
@@ -69,13 +69,5 @@ export function AmountField({ label, hint, error, value, onBlur, ...inputProps }
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.md + 2 },
   symbolLast: { flexDirection: 'row-reverse' },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.touchTarget,
-    padding: 0,
-    // The card's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { ...INPUT_STYLE, minHeight: SIZES.touchTarget },
 });

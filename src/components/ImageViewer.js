@@ -21,7 +21,7 @@ const ZOOM_PROPS = { minZoom: 1, maxZoom: 4, zoomStep: 1, visualTouchFeedbackEna
  * name per image. Android's back button closes it.
  */
 export function ImageViewer({ images, labels, initialIndex, onClose }) {
-  const { t } = useTranslation('requests');
+  const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);

@@ -15,7 +15,7 @@ import { Text } from './Text';
 const formSchema = z.object({ reason: reasonSchema });
 
 function ReasonField({ control, characterCount }) {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation();
   const isTooLong = characterCount > TEXT_LIMITS.maxReasonLength;
 
   return (
@@ -24,8 +24,8 @@ function ReasonField({ control, characterCount }) {
         multiline
         control={control}
         name="reason"
-        label={t('reason.label')}
-        hint={t('reason.hint', TEXT_LIMITS)}
+        label={t('reasonSheet.label')}
+        hint={t('reasonSheet.hint', TEXT_LIMITS)}
         autoCapitalize="sentences"
         autoComplete="off"
         enterKeyHint="done"
@@ -39,13 +39,13 @@ function ReasonField({ control, characterCount }) {
 }
 
 function DiscardPrompt({ onKeep, onDiscard }) {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation();
   return (
     <>
-      <Text color="secondary">{t('reason.discardBody')}</Text>
+      <Text color="secondary">{t('reasonSheet.discardBody')}</Text>
       <Column gap="sm">
-        <Button label={t('reason.keep')} onPress={onKeep} />
-        <Button variant="dangerTinted" label={t('reason.discard')} onPress={onDiscard} />
+        <Button label={t('reasonSheet.keep')} onPress={onKeep} />
+        <Button variant="dangerTinted" label={t('reasonSheet.discard')} onPress={onDiscard} />
       </Column>
     </>
   );
@@ -56,7 +56,7 @@ function DiscardPrompt({ onKeep, onDiscard }) {
  * text asks first. `children` go above the consequence; other props go to its MutationButton.
  */
 export function ReasonSheet({ title, body, onSubmit, onClose, children, ...buttonProps }) {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, handleSubmit } = useForm({
     defaultValues: { reason: '' },
@@ -72,7 +72,7 @@ export function ReasonSheet({ title, body, onSubmit, onClose, children, ...butto
 
   return (
     <Sheet
-      title={isConfirmingDiscard ? t('reason.discardTitle') : title}
+      title={isConfirmingDiscard ? t('reasonSheet.discardTitle') : title}
       hasUnsavedInput={hasUnsavedInput}
       onClose={requestClose}
     >

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import { INPUT_STYLE, RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -13,7 +13,7 @@ const MAX_QUERY_LENGTH = 120;
 
 /** `label` is both the placeholder and the accessible name. */
 export function SearchField({ label, value, onChangeText }) {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isFocused ? colors.primary : colors.fieldBorder;
@@ -42,7 +42,7 @@ export function SearchField({ label, value, onChangeText }) {
         <IconButton
           icon={X}
           color="secondary"
-          label={t('search.clear')}
+          label={t('actions.clearSearch')}
           onPress={() => onChangeText('')}
         />
       )}
@@ -52,14 +52,5 @@ export function SearchField({ label, value, onChangeText }) {
 
 const styles = StyleSheet.create({
   field: { paddingLeft: 14, paddingRight: SPACING.xs, borderWidth: 1, borderRadius: RADII.pill },
-  input: {
-    ...TEXT_STYLES.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.touchTarget,
-    padding: 0,
-    // The border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { ...INPUT_STYLE, ...TEXT_STYLES.input, minHeight: SIZES.touchTarget },
 });

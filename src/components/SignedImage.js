@@ -21,7 +21,7 @@ const UNAVAILABLE_STATES = {
  * it is a cropped thumbnail, and without it the whole image on the viewer's dark background.
  */
 export function SignedImage({ images, index, label, onPress, style }) {
-  const { t } = useTranslation('requests');
+  const { t } = useTranslation();
   const colors = useColors();
   const { url, status, onLoad, onError, retry } = useSignedImage(images, index);
   const [loadedUrl, setLoadedUrl] = useState(null);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import { INPUT_STYLE, RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -55,15 +55,6 @@ export function TextField({ label, hint, error, leading, trailing, onBlur, style
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: 14, borderWidth: 1, borderRadius: RADII.field },
-  input: {
-    ...TEXT_STYLES.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.button - 2,
-    padding: 0,
-    // The border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { ...INPUT_STYLE, ...TEXT_STYLES.input, minHeight: SIZES.button - 2 },
   multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 });

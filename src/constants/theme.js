@@ -103,6 +103,15 @@ export const TEXT_STYLES = {
   code: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, letterSpacing: 2 },
 };
 
+/** A TextInput that fills a row of a bordered field. The field's border shows the focus. */
+export const INPUT_STYLE = {
+  flex: 1,
+  minWidth: 0,
+  padding: 0,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 };
 
 export const RADII = { tile: 12, field: 14, button: 16, card: 20, sheet: 28, pill: 999 };

@@ -1,3 +1,4 @@
+import { CHECKOUT_RETURN_URL } from '@vouchline/domain/bonds';
 import { getLatestLink, LINK_PREFIX } from '../services/links';
 
 const SCREEN_PATHS = {
@@ -38,7 +39,7 @@ export function createLinking(initialRouteName) {
     prefixes: [LINK_PREFIX],
     getInitialURL: getLatestLink,
     // The checkout's return URL only closes the browser; the payment's result comes from the server.
-    filter: (url) => !url.includes('://checkout'),
+    filter: (url) => !url.startsWith(CHECKOUT_RETURN_URL),
     config: { initialRouteName, screens: SCREEN_PATHS },
   };
 }

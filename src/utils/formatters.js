@@ -1,4 +1,5 @@
 import { formatMoney } from '@vouchline/domain/money';
+import { addPeriods, getLocalDate } from '@vouchline/domain/periods';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import memoize from 'lodash/memoize';
 
@@ -24,7 +25,6 @@ const DATE_STYLES = {
   longDate: { day: 'numeric', month: 'long', year: 'numeric' },
   dateTime: { day: 'numeric', month: 'short', ...TIME },
   longDateTime: { day: 'numeric', month: 'short', year: 'numeric', ...TIME },
-  shortMonth: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
 };
 
@@ -62,6 +62,11 @@ export function createFormatters({ t, language, currency, timeZone, areAmountsHi
     return formatMoney(amount, { currency, language, ...options });
   }
 
+  /** Formats a `YYYY-MM-DD` string, which is the same day in every time zone. */
+  function formatCalendarDate(date, style = 'longDate') {
+    return getDateFormat(language, 'UTC', style).format(new Date(`${date}T12:00:00Z`));
+  }
+
   return {
     formatNumber,
     formatMoney: formatCurrencyAmount,
@@ -80,9 +85,14 @@ export function createFormatters({ t, language, currency, timeZone, areAmountsHi
     formatDate: (time, style = 'shortDate') =>
       getDateFormat(language, timeZone, style).format(time),
 
-    /** Formats a `YYYY-MM-DD` string, which is the same day in every time zone. */
-    formatCalendarDate: (date, style = 'longDate') =>
-      getDateFormat(language, 'UTC', style).format(new Date(`${date}T12:00:00Z`)),
+    formatCalendarDate,
+    /** Names the day of `time` for a section title. `today` is a `YYYY-MM-DD` string. */
+    formatDayTitle(time, today, style) {
+      const date = getLocalDate(time, timeZone);
+      if (date === today) return t('days.today');
+      if (date === addPeriods(today, 'day', -1)) return t('days.yesterday');
+      return formatCalendarDate(date, style);
+    },
 
     formatTimeAgo(time, now) {
       const minuteCount = differenceInMinutes(now, time);

@@ -32,7 +32,7 @@ function usePeriodEntries({ period, startDate, today }) {
 export function EarningsScreen({ navigation }) {
   const { t } = useTranslation('earnings');
   const { manager, config } = useAccount();
-  const { formatCalendarDate, formatPercent } = useFormat();
+  const { formatDayTitle, formatPercent } = useFormat();
   const now = useNow();
   const [period, setPeriod] = useState('week');
   // Null follows the current day.
@@ -43,11 +43,6 @@ export function EarningsScreen({ navigation }) {
   const startDate = getPeriodStart(date, period);
   const query = usePeriodEntries({ period, startDate, today });
   const changeDate = (nextDate) => setPastDate(nextDate < today ? nextDate : null);
-
-  function getDayTitle({ createdAt }) {
-    const day = getLocalDate(createdAt, manager.timeZone);
-    return day === today ? t('today') : formatCalendarDate(day, 'dayMonth');
-  }
 
   return (
     <Screen
@@ -72,7 +67,7 @@ export function EarningsScreen({ navigation }) {
     >
       <QueryList
         isGrouped
-        getSectionTitle={getDayTitle}
+        getSectionTitle={({ createdAt }) => formatDayTitle(createdAt, today, 'dayMonth')}
         query={query}
         header={
           <>

@@ -1,9 +1,8 @@
-import { getRequestStatus } from '@vouchline/domain/requests';
+import { isRequestExpiringSoon } from '@vouchline/domain/requests';
 import { isTaskStalled } from '@vouchline/domain/tasks';
 import { addDays } from 'date-fns/addDays';
 import { ALERT_QUERY_LIMIT } from '../../hooks/useAlerts';
 
-const REQUEST_WARNING_DAYS = 3;
 const MEMBER_IDLE_DAYS = 7;
 const PAYMENT_FAILURE_VISIBLE_DAYS = 3;
 
@@ -17,9 +16,7 @@ const PREDICATES = {
   topUpFailed: isRecentFailure,
   taskStalled: (task, { manager, confirmedTime }) =>
     isTaskStalled(task, manager.stalledTaskMinutes, confirmedTime),
-  requestExpiring: (request, { now }) =>
-    getRequestStatus(request, now) === 'pending' &&
-    request.expiresAt <= addDays(now, REQUEST_WARNING_DAYS),
+  requestExpiring: (request, { now }) => isRequestExpiringSoon(request, now),
   memberOverLimit: (member) => member.isOverLimit,
   memberDropping: (member) => member.isCompletionDropping,
   memberIdle: (member, { now }) => addDays(member.lastActiveAt, MEMBER_IDLE_DAYS) <= now,

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
 import { useFormat } from '../../hooks/useFormat';
-import { SectionPlaceholder } from './SectionPlaceholder';
 
 const DECISION_APPEARANCES = {
   request_approved: { icon: UserCheck, tone: 'success' },

@@ -1,4 +1,3 @@
-import { getLocalDate } from '@vouchline/domain/periods';
 import { getAverageRating, getCompletionRate, hasFigures } from '@vouchline/domain/taskFigures';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
@@ -8,12 +7,11 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
 import { Text } from '../../components/Text';
-import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { listRecentWeeks } from './recentWeeks';
-import { SectionPlaceholder } from './SectionPlaceholder';
 
 export const TREND_WEEK_COUNT = 5;
 
@@ -30,10 +28,9 @@ function WeekFigure({ label, value }) {
 
 export function WeeklyTrend({ query }) {
   const { t } = useTranslation('members');
-  const { manager } = useAccount();
   const { formatBalance, formatCalendarDate, formatNumber, formatPercent, formatRating } =
     useFormat();
-  const today = getLocalDate(useNow(), manager.timeZone);
+  const today = useToday();
   const [selectedDate, setSelectedDate] = useState(null);
 
   if (!query.data) return <SectionPlaceholder query={query} height={260} />;

@@ -1,17 +1,15 @@
-import { getLocalDate } from '@vouchline/domain/periods';
 import {
   createReportSchema,
   findReportRangeViolation,
   REPORT_TYPES,
 } from '@vouchline/domain/reports';
 import { useState } from 'react';
-import { useAccount } from '../../hooks/useAccount';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { getPresetRange, RANGE_PRESETS } from './reportRange';
 
 /** `input` is the input of `createReport`. `preset` is null once a date has been picked. */
 export function useReportForm() {
-  const today = getLocalDate(useNow(), useAccount().manager.timeZone);
+  const today = useToday();
   const [type, setType] = useState(REPORT_TYPES[0]);
   const [selection, setSelection] = useState({ preset: RANGE_PRESETS[0] });
   const { preset } = selection;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getRequestStatus } from '@vouchline/domain/requests';
-import { addDays } from 'date-fns/addDays';
+import { getRequestStatus, isRequestExpiringSoon } from '@vouchline/domain/requests';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
@@ -13,12 +12,10 @@ import { useNow } from '../../hooks/useNow';
 import { KYC_APPEARANCES, OUTCOME_APPEARANCES } from './requestAppearance';
 import { useApplicant } from './useApplicant';
 
-const EXPIRY_WARNING_DAYS = 3;
-
 function PendingStatus({ request, now }) {
   const { t } = useTranslation('requests');
   const { formatTimeLeft } = useFormat();
-  const isExpiring = request.expiresAt <= addDays(now, EXPIRY_WARNING_DAYS);
+  const isExpiring = isRequestExpiringSoon(request, now);
 
   return (
     <>

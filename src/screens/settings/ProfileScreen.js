@@ -1,10 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { FormTextField } from '../../components/FormTextField';
 import { Column } from '../../components/Layout';
 import { MutationButton } from '../../components/MutationButton';
@@ -20,7 +20,6 @@ import { useToast } from '../../hooks/useToast';
 import { ConfirmEmailSheet } from '../signIn/ConfirmEmailSheet';
 import { formatPhoneNumber } from '../signIn/recipient';
 import { useNameForm } from '../signIn/useNameForm';
-import { DecisionSheet } from './DecisionSheet';
 
 function EmailConfirmation() {
   const { t } = useTranslation('settings');
@@ -51,20 +50,13 @@ function EmailConfirmation() {
   );
 }
 
-export function ProfileScreen({ navigation }) {
+export function ProfileScreen() {
   const { t } = useTranslation('settings');
   const { manager } = useAccount();
   const { email, phoneNumber } = useUser();
   const { formatDate } = useFormat();
   const showToast = useToast();
   const { isDirty, fieldProps, buttonProps } = useNameForm(() => showToast(t('profile.saved')));
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
-
-  function discardChange() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
 
   return (
     <Screen
@@ -95,16 +87,13 @@ export function ProfileScreen({ navigation }) {
         {t('profile.clusterHint')}
       </Text>
 
-      {blockedAction && (
-        <DecisionSheet
-          title={t('profile.discardTitle')}
-          body={t('profile.discardBody')}
-          label={t('profile.discard')}
-          cancelLabel={t('profile.keepEditing')}
-          onPress={discardChange}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard
+        isActive={isDirty}
+        title={t('profile.discardTitle')}
+        body={t('profile.discardBody')}
+        label={t('profile.discard')}
+        cancelLabel={t('profile.keepEditing')}
+      />
     </Screen>
   );
 }

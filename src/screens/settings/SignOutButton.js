@@ -2,9 +2,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { DecisionSheet } from '../../components/DecisionSheet';
 import { useMutation } from '../../hooks/useMutation';
 import { useSignOut } from '../../hooks/useSignOut';
-import { DecisionSheet } from './DecisionSheet';
 
 /** Stays enabled offline, so that a manager can always leave a borrowed phone. */
 export function SignOutButton({ style }) {

@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import {
   findPayoutAccountViolation,
   findPayoutProvider,
   linkPayoutAccountSchema,
 } from '@vouchline/domain/wallet';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { FormTextField } from '../../components/FormTextField';
 import { MutationButton } from '../../components/MutationButton';
 import { Screen } from '../../components/Screen';
@@ -17,7 +16,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { useCallable } from '../../hooks/useMutation';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { DecisionSheet } from '../settings/DecisionSheet';
 import { ConfirmIdentitySheet } from '../signIn/ConfirmIdentitySheet';
 import { ProviderField } from './ProviderField';
 
@@ -28,26 +26,6 @@ const INPUT_PROPS_BY_TYPE = {
   bank: { keyboardType: 'numbers-and-punctuation', autoComplete: 'off' },
   mobile_money: { keyboardType: 'phone-pad', autoComplete: 'tel' },
 };
-
-function DiscardGuard({ isActive }) {
-  const { t } = useTranslation('wallet', { keyPrefix: 'payout' });
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
-
-  return (
-    blockedAction && (
-      <DecisionSheet
-        title={t('discardTitle')}
-        body={t('discardBody')}
-        label={t('discard')}
-        cancelLabel={t('keepEditing')}
-        onPress={() => navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
-      />
-    )
-  );
-}
 
 export function PayoutAccountForm({ screenProps, wallet, onClose }) {
   const { t } = useTranslation('wallet');
@@ -105,7 +83,13 @@ export function PayoutAccountForm({ screenProps, wallet, onClose }) {
       {wallet.payoutAccount && (
         <Button variant="plain" label={t('payout.keep')} onPress={onClose} />
       )}
-      <DiscardGuard isActive={accountNumber !== ''} />
+      <DiscardGuard
+        isActive={accountNumber !== ''}
+        title={t('payout.discardTitle')}
+        body={t('payout.discardBody')}
+        label={t('payout.discard')}
+        cancelLabel={t('payout.keepEditing')}
+      />
       {isConfirmingIdentity && (
         <ConfirmIdentitySheet onConfirmed={() => submitForm()} onClose={linkAccount.reset} />
       )}

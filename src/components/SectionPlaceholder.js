@@ -1,14 +1,14 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Notice } from './Notice';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 
 /** Replaces a section whose `query` has no data. A failed listener resubscribes by itself. */
 export function SectionPlaceholder({ query, height }) {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation();
 
   if (query.isDisconnected) {
-    return <Notice tone="neutral" icon={CloudOff} message={t('sectionUnavailable')} />;
+    return <Notice tone="neutral" icon={CloudOff} message={t('states.sectionUnavailable')} />;
   }
   return (
     <Skeleton>

@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
-import { Column } from '../../components/Layout';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 /** Confirms a step that needs no network. Other props go to the confirming Button. */
 export function DecisionSheet({ title, body, cancelLabel, onClose, ...buttonProps }) {
