@@ -9,7 +9,7 @@ import { PORTS, PROJECT_ID, REGION } from '../environment';
 const isPreview = Platform.OS === 'web';
 
 /** The emulators run on the machine that served the bundle. */
-export const EMULATOR_HOST = isPreview
+const EMULATOR_HOST = isPreview
   ? window.location.hostname
   : Constants.expoConfig.hostUri.split(':')[0];
 

@@ -1,8 +1,7 @@
 import '../loadEnvironment.js';
-import { addPeriods, getLocalDate } from '@vouchline/domain/periods';
+import { addPeriods, getDayStartTime, getLocalDate } from '@vouchline/domain/periods';
 import { addMinutes } from 'date-fns';
 import { matureEarnings } from '../../functions/earnings/matureEarnings.js';
-import { getDayStartTime } from '../../functions/lib/localTime.js';
 import { suspendMemberAction } from '../../functions/members/changeMemberStatus.js';
 import { PLATFORM_CONFIG } from '../environment.js';
 import { generateJob, selectRandomItem } from '../platform-simulator/taskCatalog.js';

@@ -1,6 +1,12 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 export const PERIODS = ['day', 'week', 'month'];
 
 const DAYS_PER_WEEK = 7;
+
+// Every UTC offset is a multiple of 15 minutes, from −12:00 to +14:00.
+const OFFSET_STEP_MINUTES = 15;
+const MAX_OFFSET_MINUTES = 14 * 60;
 
 /** Constructing an `Intl.DateTimeFormat` is slow, so there is one per time zone. */
 function createZonedFormatter(locale, options) {
@@ -61,6 +67,13 @@ function addMonths(date, monthCount) {
   utcTime.setUTCMonth(utcTime.getUTCMonth() + monthCount + 1, 0);
   utcTime.setUTCDate(Math.min(dayOfMonth, utcTime.getUTCDate()));
   return formatDate(utcTime);
+}
+
+/** Returns the first instant of `date` in `timeZone`, also where daylight saving skips midnight. */
+export function getDayStartTime(date, timeZone) {
+  let time = addMinutes(parseDate(date), -MAX_OFFSET_MINUTES);
+  while (getLocalDate(time, timeZone) < date) time = addMinutes(time, OFFSET_STEP_MINUTES);
+  return time;
 }
 
 /** Returns the first date of the day, week (from Monday) or month that contains `date`. */

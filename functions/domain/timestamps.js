@@ -1,5 +1,5 @@
 /** Returns a copy of Firestore document data in which every Timestamp is a Date. */
-export function convertTimestamps(value) {
+function convertTimestamps(value) {
   if (value === null || typeof value !== 'object') return value;
   if (typeof value.toDate === 'function') return value.toDate();
   if (Array.isArray(value)) return value.map(convertTimestamps);

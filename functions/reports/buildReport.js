@@ -1,11 +1,10 @@
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { addPeriods } from '@vouchline/domain/periods';
+import { addPeriods, getDayStartTime } from '@vouchline/domain/periods';
 import { logger } from 'firebase-functions';
 import { collections } from '../lib/collections.js';
 import { findDocument, loadDocument } from '../lib/documents.js';
 import { firestore } from '../lib/firebase.js';
-import { getDayStartTime } from '../lib/localTime.js';
 import { createCellFormatter, formatCsv } from './csv.js';
 import { writeReportContent } from './reportChunks.js';
 import { activityReport } from './types/activity.js';

@@ -1,4 +1,4 @@
-import { addPeriods, getLocalDate } from '@vouchline/domain/periods';
+import { addPeriods, getDayStartTime, getLocalDate } from '@vouchline/domain/periods';
 import {
   getReliability,
   getReliabilityStartDate,
@@ -11,7 +11,6 @@ import { collections } from '../lib/collections.js';
 import { findDocument } from '../lib/documents.js';
 import { firestore } from '../lib/firebase.js';
 import { computeHash } from '../lib/hashing.js';
-import { getDayStartTime } from '../lib/localTime.js';
 import { iteratePages } from '../lib/pagination.js';
 import { updateIfUnchanged } from '../lib/updateIfUnchanged.js';
 import { enqueuePlatformEvent } from '../platform/outbox.js';

@@ -1,4 +1,10 @@
-import { addPeriods, getLocalDate, getLocalTime, getPeriodStart } from '../periods.js';
+import {
+  addPeriods,
+  getDayStartTime,
+  getLocalDate,
+  getLocalTime,
+  getPeriodStart,
+} from '../periods.js';
 
 test.each([
   ['2026-03-31T21:30:00Z', 'Africa/Nairobi', '2026-04-01', '00:30:00'],
@@ -25,4 +31,14 @@ test.each([
   ['2026-01-31', 1, 'month', '2026-02-28'],
 ])('%s plus %d %s is %s', (date, count, period, expected) => {
   expect(addPeriods(date, period, count)).toBe(expected);
+});
+
+test.each([
+  ['2026-04-01', 'Africa/Nairobi', '2026-03-31T21:00:00Z'],
+  ['2026-04-01', 'Asia/Kathmandu', '2026-03-31T18:15:00Z'],
+  ['2026-04-01', 'Pacific/Kiritimati', '2026-03-31T10:00:00Z'],
+  // Daylight saving skips this midnight.
+  ['2026-09-06', 'America/Santiago', '2026-09-06T04:00:00Z'],
+])('%s starts in %s at %s', (date, timeZone, expectedTime) => {
+  expect(getDayStartTime(date, timeZone)).toEqual(new Date(expectedTime));
 });

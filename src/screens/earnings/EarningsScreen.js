@@ -1,4 +1,10 @@
-import { addPeriods, getLocalDate, getPeriodStart, PERIODS } from '@vouchline/domain/periods';
+import {
+  addPeriods,
+  getDayStartTime,
+  getLocalDate,
+  getPeriodStart,
+  PERIODS,
+} from '@vouchline/domain/periods';
 import Coins from 'lucide-react-native/icons/coins';
 import Download from 'lucide-react-native/icons/download';
 import { useMemo, useState } from 'react';
@@ -13,7 +19,6 @@ import { useEarningList } from '../../hooks/useEarnings';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { EarningRow } from './EarningRow';
-import { findDayStartTime } from './earningsPeriod';
 import { MemberContributions } from './MemberContributions';
 import { PeriodCard } from './PeriodCard';
 
@@ -22,8 +27,8 @@ function usePeriodEntries({ period, startDate, today }) {
   const timeRange = useMemo(() => {
     const nextStartDate = addPeriods(startDate, period, 1);
     return {
-      startTime: findDayStartTime(startDate, timeZone),
-      endTime: nextStartDate > today ? null : findDayStartTime(nextStartDate, timeZone),
+      startTime: getDayStartTime(startDate, timeZone),
+      endTime: nextStartDate > today ? null : getDayStartTime(nextStartDate, timeZone),
     };
   }, [period, startDate, today, timeZone]);
   return useEarningList(timeRange);
