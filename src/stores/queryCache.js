@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { storage } from '../services/storage';
 
 const KEY_PREFIX = 'cache:';
@@ -28,7 +29,7 @@ function deserializeEntry(text) {
   return JSON.parse(text, (key, value) => (value?.$date ? new Date(value.$date) : value));
 }
 
-/** `index` is ordered newest first; returns its longest prefix that is within the limits. */
+/** `index` is ordered by priority; returns its longest prefix that is within the limits. */
 function selectRetainedItems(index) {
   let totalBytes = 0;
   return index.slice(0, CACHE_LIMITS.entryCount).filter(({ byteCount }) => {
@@ -44,7 +45,8 @@ export function readCacheEntry(queryKey) {
   });
 }
 
-export function writeCacheEntry(queryKey, entry) {
+/** The entries of `openQueryKeys` are evicted last: a cold start needs the account and the tabs. */
+export function writeCacheEntry(queryKey, entry, openQueryKeys = []) {
   return enqueueOperation(async () => {
     const key = VERSION_PREFIX + queryKey;
     const text = serializeEntry(entry);
@@ -52,7 +54,9 @@ export function writeCacheEntry(queryKey, entry) {
     if (byteCount > CACHE_LIMITS.entryBytes) return;
 
     const previousIndex = JSON.parse(await storage.getItem(INDEX_KEY)) ?? [];
-    const index = [{ key, byteCount }, ...previousIndex.filter((item) => item.key !== key)];
+    const newestFirst = [{ key, byteCount }, ...previousIndex.filter((item) => item.key !== key)];
+    const openKeys = new Set([key, ...openQueryKeys.map((openKey) => VERSION_PREFIX + openKey)]);
+    const index = partition(newestFirst, (item) => openKeys.has(item.key)).flat();
     const retainedItems = selectRetainedItems(index);
     const evictedKeys = index.slice(retainedItems.length).map((item) => item.key);
 

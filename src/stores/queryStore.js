@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import throttle from 'lodash/throttle';
 import { create } from 'zustand';
 import { clearCache, readCacheEntry, writeCacheEntry } from './queryCache';
@@ -23,7 +24,10 @@ function updateEntry(key, fields) {
 
 function openSubscription(key, { database, managerId, descriptor, isCached }) {
   let isOpen = true;
-  const saveEntry = throttle((entry) => writeCacheEntry(key, entry), CACHE_WRITE_INTERVAL_MS);
+  const saveEntry = throttle(
+    (entry) => writeCacheEntry(key, entry, [...subscriptions.keys()]),
+    CACHE_WRITE_INTERVAL_MS,
+  );
 
   async function restoreEntry() {
     const hasData = () => useQueryStore.getState()[key]?.data !== undefined;
@@ -84,12 +88,10 @@ export function resetQueries() {
   return clearCache();
 }
 
-/** Returns the record from any loaded list of `collection`. */
+/** Returns the most recently received copy of the record in the loaded lists of `collection`. */
 export function findListedRecord(entries, collection, id) {
-  for (const entry of Object.values(entries)) {
-    if (entry.collection !== collection || !Array.isArray(entry.data)) continue;
-    const record = entry.data.find((item) => item.id === id);
-    if (record) return record;
-  }
-  return undefined;
+  const copies = Object.values(entries)
+    .filter((entry) => entry.collection === collection && Array.isArray(entry.data))
+    .flatMap(({ data }) => data.filter((record) => record.id === id));
+  return maxBy(copies, 'receivedAt');
 }

@@ -1,5 +1,11 @@
-import { writeCacheEntry } from '../queryCache';
-import { getQueryKey, resetQueries, subscribeToQuery, useQueryStore } from '../queryStore';
+import { CACHE_LIMITS, readCacheEntry, writeCacheEntry } from '../queryCache';
+import {
+  findListedRecord,
+  getQueryKey,
+  resetQueries,
+  subscribeToQuery,
+  useQueryStore,
+} from '../queryStore';
 
 const DESCRIPTOR = { collection: 'members' };
 const KEY = getQueryKey('manager-1', DESCRIPTOR);
@@ -108,4 +114,34 @@ test('a reset removes the rows from memory and from the cache', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(getEntry().data).toBeUndefined();
+});
+
+test('visits to many records do not evict the cache entry of an open query', async () => {
+  subscribe();
+  getListener().onData(ROWS);
+
+  for (let index = 0; index < CACHE_LIMITS.entryCount; index += 1) {
+    const descriptor = { collection: 'tasks', id: `task-${index}` };
+    const unsubscribe = subscribeToQuery({
+      database,
+      managerId: 'manager-1',
+      descriptor,
+      isCached: true,
+    });
+    getListener().onData({ id: descriptor.id });
+    unsubscribe();
+  }
+
+  expect(await readCacheEntry(KEY)).toMatchObject({ data: ROWS });
+});
+
+test('a record that is in two lists is taken from the one that received it last', () => {
+  const pending = { id: 'request-1', status: 'pending', receivedAt: new Date(1000) };
+  const approved = { id: 'request-1', status: 'approved', receivedAt: new Date(2000) };
+  const entries = {
+    pending: { collection: 'requests', data: [pending] },
+    decided: { collection: 'requests', data: [approved] },
+  };
+
+  expect(findListedRecord(entries, 'requests', 'request-1')).toBe(approved);
 });
