@@ -1,6 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { hasCapacityFor } from './capacity.js';
 import { amountSchema, idSchema, reasonSchema } from './fields.js';
+
+const IDLE_DAYS = 7;
 
 export const changeMemberStatusSchema = z.object({ memberId: idSchema, reason: reasonSchema });
 
@@ -24,4 +27,16 @@ export function findStatusChangeViolation({ manager, bond, member }, nextStatus)
   if (member.status === nextStatus) return `member_already_${nextStatus}`;
   if (nextStatus !== 'active') return null;
   return findVouchingViolation({ manager, bond }, member.operatingLimit);
+}
+
+export function isMemberIdle(member, now) {
+  return now - member.lastActiveAt >= IDLE_DAYS * millisecondsInDay;
+}
+
+/** Returns the most urgent reason that an active member needs the manager's attention, or null. */
+export function findAttentionCause(member, now) {
+  if (member.status !== 'active') return null;
+  if (member.isOverLimit) return 'over_limit';
+  if (member.isCompletionDropping) return 'completion_dropping';
+  return isMemberIdle(member, now) ? 'idle' : null;
 }

@@ -14,6 +14,7 @@ export function buildMember(overrides) {
     isOverLimit: false,
     isCompletionDropping: false,
     joinedAt: new Date('2026-03-10T09:00:00Z'),
+    lastActiveAt: new Date(),
     ...EMPTY_FIGURES,
     ...overrides,
   };

@@ -14,7 +14,7 @@ import { getFirstName } from '../../utils/names';
 
 const MEMBER_ALERT = {
   getRoute: ({ record }) => ['MemberDetail', { memberId: record.id }],
-  listRoute: ['Tabs', { screen: 'Members' }],
+  listRoute: ['Tabs', { screen: 'Members', params: { status: 'attention' } }],
 };
 
 const PAYMENT_ALERT = {

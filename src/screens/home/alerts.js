@@ -1,9 +1,9 @@
+import { isMemberIdle } from '@vouchline/domain/members';
 import { isRequestExpiringSoon } from '@vouchline/domain/requests';
 import { isTaskStalled } from '@vouchline/domain/tasks';
 import { addDays } from 'date-fns/addDays';
 import { ALERT_QUERY_LIMIT } from '../../hooks/useAlerts';
 
-const MEMBER_IDLE_DAYS = 7;
 const PAYMENT_FAILURE_VISIBLE_DAYS = 3;
 
 function isRecentFailure({ status, settledAt }, { now }) {
@@ -19,7 +19,7 @@ const PREDICATES = {
   requestExpiring: (request, { now }) => isRequestExpiringSoon(request, now),
   memberOverLimit: (member) => member.isOverLimit,
   memberDropping: (member) => member.isCompletionDropping,
-  memberIdle: (member, { now }) => addDays(member.lastActiveAt, MEMBER_IDLE_DAYS) <= now,
+  memberIdle: (member, { now }) => isMemberIdle(member, now),
 };
 
 function listAccountAlerts({ manager, bond }) {

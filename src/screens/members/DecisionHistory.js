@@ -22,7 +22,12 @@ const DECISION_APPEARANCES = {
 
 export function DecisionHistory({ query }) {
   const { t } = useTranslation('members');
-  const { formatDate, formatMoney } = useFormat();
+  const { formatBalance, formatDate, formatMoney } = useFormat();
+
+  function getTitle(type, { amount }) {
+    const formatAmount = type === 'bond_penalized' ? formatBalance : formatMoney;
+    return t(`decisions.${type}`, { amount: formatAmount(amount) });
+  }
 
   if (!query.data) return <SectionPlaceholder query={query} height={62} />;
   return (
@@ -33,7 +38,7 @@ export function DecisionHistory({ query }) {
             key={id}
             accessible
             {...DECISION_APPEARANCES[type]}
-            title={t(`decisions.${type}`, { amount: formatMoney(params.amount) })}
+            title={getTitle(type, params)}
             subtitle={[params.reason, formatDate(createdAt, 'longDateTime')]
               .filter(Boolean)
               .join('\n')}

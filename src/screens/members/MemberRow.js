@@ -41,13 +41,16 @@ function MemberStanding({ member }) {
   );
 }
 
-/** The subtitle shows the figure of `sortOrder`, so that the order of the rows is evident. */
-export const MemberRow = memo(function MemberRow({ member, sortOrder }) {
+/** The subtitle shows `attentionCause`, or else the figure of `sortOrder` that explains the order. */
+export const MemberRow = memo(function MemberRow({ member, sortOrder, attentionCause }) {
   const { t } = useTranslation('members');
   const { formatBalance, formatDate, formatNumber } = useFormat();
   const navigation = useNavigation();
 
   function getFigureText() {
+    if (attentionCause) {
+      return t(`row.attention.${attentionCause}`, { date: formatDate(member.lastActiveAt) });
+    }
     if (sortOrder === 'earnings') {
       return t('row.earned', { amount: formatBalance(member.earnedAmount) });
     }

@@ -1,4 +1,5 @@
 import { ROLES } from '@vouchline/domain/fields';
+import { findAttentionCause } from '@vouchline/domain/members';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -11,31 +12,35 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useMemberList } from '../../hooks/useMembers';
+import { useNow } from '../../hooks/useNow';
 import { MemberFilters } from './MemberFilters';
 import { MemberRow } from './MemberRow';
-import { buildMemberIndex, MEMBER_STATUSES, searchMembers, SORT_ORDERS } from './memberSearch';
+import { buildMemberIndex, searchMembers, SORT_ORDERS, STATUS_FILTERS } from './memberSearch';
 
 // Anchoring would follow the first visible row to its new index after a sort or a search.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** The filters are the route params `role` and `status`, so that Home can open a filtered list. */
 export function MembersScreen({ navigation, route }) {
   const { t } = useTranslation('members');
   const query = useMemberList();
+  const now = useNow();
   const listRef = useRef(null);
   const [text, setText] = useState('');
-  const [status, setStatus] = useState(null);
   const [sortOrder, setSortOrder] = useState('reliability');
   const [openPicker, setOpenPicker] = useState(null);
   const role = ROLES.find((value) => value === route.params?.role) ?? null;
   const setRole = (value) => navigation.setParams({ role: value ?? undefined });
+  const status = STATUS_FILTERS.find((value) => value === route.params?.status) ?? null;
+  const setStatus = (value) => navigation.setParams({ status: value ?? undefined });
 
   const memberIndex = useMemo(
     () => buildMemberIndex(query.data ?? [], sortOrder),
     [query.data, sortOrder],
   );
   const matches = useMemo(
-    () => searchMembers(memberIndex, { text, role, status }),
-    [memberIndex, text, role, status],
+    () => searchMembers(memberIndex, { text, role, status, now }),
+    [memberIndex, text, role, status, now],
   );
   const hasMembers = memberIndex.length > 0;
 
@@ -92,12 +97,18 @@ export function MembersScreen({ navigation, route }) {
             }}
           />
         }
-        renderItem={(member) => <MemberRow member={member} sortOrder={sortOrder} />}
+        renderItem={(member) => (
+          <MemberRow
+            member={member}
+            sortOrder={sortOrder}
+            attentionCause={status === 'attention' ? findAttentionCause(member, now) : null}
+          />
+        )}
       />
       {openPicker === 'status' && (
         <OptionSheet
           title={t('filters.statusTitle')}
-          options={[null, ...MEMBER_STATUSES].map((value) => ({
+          options={[null, ...STATUS_FILTERS].map((value) => ({
             value,
             label: t(`status.${value ?? 'all'}`),
           }))}

@@ -1,9 +1,12 @@
 // Node imports this module directly in the benchmark, so relative imports keep their extension.
+import { findAttentionCause } from '@vouchline/domain/members';
 import { getReliability } from '@vouchline/domain/reliability';
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js';
 import { normalizeSearchText } from '../../utils/search.js';
 
-export const MEMBER_STATUSES = ['active', 'suspended', 'removed'];
+const MEMBER_STATUSES = ['active', 'suspended', 'removed'];
+
+export const STATUS_FILTERS = ['attention', ...MEMBER_STATUSES];
 
 const CALLING_CODES = new Set(getCountries().map((country) => getCountryCallingCode(country)));
 const CALLING_CODE_LENGTHS = [1, 2, 3];
@@ -57,8 +60,14 @@ export function buildMemberIndex(members, sortOrder) {
     .sort((first, second) => compareEntries(first, second) || compareNames(first, second));
 }
 
+function matchesStatus(member, status, now) {
+  return status === 'attention'
+    ? findAttentionCause(member, now) !== null
+    : member.status === status;
+}
+
 /** The words of `text` match the name in any order, and its digits match the phone number. */
-export function searchMembers(memberIndex, { text = '', role = null, status = null }) {
+export function searchMembers(memberIndex, { text = '', role = null, status = null, now }) {
   const digits = text.replace(/\D/g, '');
   const words = normalizeSearchText(text.replace(/[\d+()]/g, ' ')).split(' ');
 
@@ -66,7 +75,7 @@ export function searchMembers(memberIndex, { text = '', role = null, status = nu
     .filter(
       ({ member, name, phoneKey }) =>
         (!role || member.role === role) &&
-        (!status || member.status === status) &&
+        (!status || matchesStatus(member, status, now)) &&
         phoneKey.includes(digits) &&
         words.every((word) => name.includes(word)),
     )

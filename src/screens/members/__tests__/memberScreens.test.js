@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { buildMember } from '../../../../tests/screens/members';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { refuseWith } from '../../../../tests/screens/services';
+import { usePreferenceStore } from '../../../stores/preferenceStore';
 import { useQueryStore } from '../../../stores/queryStore';
 import { MemberDetailScreen } from '../MemberDetailScreen';
 import { MembersScreen } from '../MembersScreen';
@@ -42,6 +43,26 @@ describe('list', () => {
     expect(screen.queryByText('Chidi Eze')).toBeNull();
   });
 
+  test('"Needs attention" lists only the active members at risk, each with the cause', async () => {
+    const lastActiveAt = new Date('2026-03-12T09:00:00Z');
+    const membersAtRisk = [
+      buildMember({ id: 'member-3', name: 'Ada Obi', isOverLimit: true }),
+      buildMember({ id: 'member-4', name: 'Bola Ige', isCompletionDropping: true }),
+      buildMember({ id: 'member-5', name: 'Musa Bello', lastActiveAt }),
+    ];
+    const suspendedMember = buildMember({ id: 'member-6', status: 'suspended', lastActiveAt });
+
+    await renderScreen(MembersScreen, {
+      collections: { members: [...members, ...membersAtRisk, suspendedMember] },
+      params: { status: 'attention' },
+    });
+
+    expect(screen.getByText('3 members')).toBeOnTheScreen();
+    expect(screen.getByText('Rider · over their limit')).toBeOnTheScreen();
+    expect(screen.getByText('Rider · completion dropping')).toBeOnTheScreen();
+    expect(screen.getByText('Rider · idle since 12 Mar')).toBeOnTheScreen();
+  });
+
   test('clears the search and filters from the no-match state', async () => {
     await renderScreen(MembersScreen, { collections: { members }, params: { role: 'agent' } });
     fireEvent.changeText(screen.getByLabelText('Search by name or phone'), 'chidi');
@@ -64,6 +85,21 @@ describe('detail', () => {
 
     expect(screen.getAllByText('—')).toHaveLength(3);
     expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
+  });
+
+  test('conceals the amount of a penalty while amounts are hidden', async () => {
+    usePreferenceStore.setState({ areAmountsHidden: true });
+    const penalty = {
+      id: 'event-1',
+      memberId: 'member-1',
+      type: 'bond_penalized',
+      params: { amount: 500_000 },
+      createdAt: new Date(),
+    };
+
+    await renderMember({}, { collections: { activityEvents: [penalty] } });
+
+    expect(screen.getByText('•••• penalty on your bond')).toBeOnTheScreen();
   });
 
   test('opens with queries that read at most 100 documents', async () => {
