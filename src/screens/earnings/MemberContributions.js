@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SectionLabel } from '../../components/SectionLabel';
-import { SkeletonBlock } from '../../components/Skeleton';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SIZES, SPACING } from '../../constants/theme';
@@ -35,12 +35,6 @@ export function MemberContributions({ period, startDate }) {
   const totals = query.data;
   if (totals?.length === 0) return null;
 
-  const placeholder = query.isDisconnected ? (
-    <Text color="secondary">{t('members.unavailable')}</Text>
-  ) : (
-    <SkeletonBlock height={150} />
-  );
-
   return (
     <>
       <SectionLabel>{t('members.title')}</SectionLabel>
@@ -60,7 +54,7 @@ export function MemberContributions({ period, startDate }) {
           )}
         </Card>
       ) : (
-        placeholder
+        <SectionPlaceholder query={query} height={150} />
       )}
     </>
   );

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { HeroAmount } from '../../components/HeroAmount';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
-import { SkeletonBlock } from '../../components/Skeleton';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
@@ -39,7 +39,8 @@ export function PeriodCard({ period, date, today, onChangeDate }) {
   const { t } = useTranslation('earnings');
   const { manager } = useAccount();
   const { formatBalance, formatCalendarDate } = useFormat();
-  const dayTotals = useChartDays({ period, date, today }).data;
+  const query = useChartDays({ period, date, today });
+  const dayTotals = query.data;
 
   const dates = listPeriodDates(date, period);
   const figures = dayTotals && sumDays(dayTotals, dates);
@@ -80,7 +81,7 @@ export function PeriodCard({ period, date, today, onChangeDate }) {
           onChangeDate={onChangeDate}
         />
       ) : (
-        <SkeletonBlock height={CHART_HEIGHT} />
+        <SectionPlaceholder query={query} height={CHART_HEIGHT} />
       )}
     </Card>
   );

@@ -146,3 +146,10 @@ test('shows an error, not a zero total, when the listeners fail', async () => {
   expect(screen.getByText('We couldn’t load this')).toBeOnTheScreen();
   expect(screen.queryByText('₦0')).toBeNull();
 });
+
+test('replaces the chart with a notice, not a skeleton, if its totals cannot load', async () => {
+  await renderEarnings({ periodTotals: 'error', earnings: [] });
+
+  // One notice is the chart's, and the other is the member contributions'.
+  expect(screen.getAllByText('This will load when the connection is back.')).toHaveLength(2);
+});
