@@ -12,8 +12,14 @@ import { useLanguageObserver } from './hooks/useLanguage';
 import { ServicesContext, useServices } from './hooks/useServices';
 import { useSessionObserver, useUser } from './hooks/useSession';
 import { useSignOutCleanup } from './hooks/useSignOut';
-import { ColorSchemeContext, useIsDark, usePreferredColorScheme } from './hooks/useTheme';
+import {
+  ColorSchemeContext,
+  useAppearanceObserver,
+  useIsDark,
+  usePreferredColorScheme,
+} from './hooks/useTheme';
 import { RootNavigator } from './navigation/RootNavigator';
+import { clearLatestLink } from './services/links';
 
 preventAutoHideAsync();
 
@@ -26,6 +32,7 @@ function AppContent() {
   useSignOutCleanup();
   useConnectivityObserver();
   useLanguageObserver();
+  useAppearanceObserver();
 
   const isReady = (areFontsLoaded || Boolean(fontError)) && user !== undefined;
   useEffect(() => {
@@ -34,7 +41,12 @@ function AppContent() {
 
   if (!isReady) return null;
   return (
-    <ErrorBoundary FallbackComponent={CrashFallback} onError={crashReporter.recordError}>
+    <ErrorBoundary
+      FallbackComponent={CrashFallback}
+      onError={crashReporter.recordError}
+      // The remounted navigator would open the last link again, which may be the screen that crashed.
+      onReset={clearLatestLink}
+    >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <RootNavigator />
       <Toast />

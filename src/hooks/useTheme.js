@@ -1,7 +1,8 @@
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { COLORS, TONES } from '../constants/theme';
 import { usePreferenceStore } from '../stores/preferenceStore';
+import { useServices } from './useServices';
 
 export const ColorSchemeContext = createContext('light');
 
@@ -10,6 +11,15 @@ export function usePreferredColorScheme() {
   const appearance = usePreferenceStore((state) => state.appearance);
   const systemScheme = useColorScheme();
   return appearance === 'system' ? systemScheme : appearance;
+}
+
+export function useAppearanceObserver() {
+  const { appearance } = useServices();
+  const scheme = usePreferenceStore((state) => state.appearance);
+
+  useEffect(() => {
+    appearance.setColorScheme(scheme);
+  }, [appearance, scheme]);
 }
 
 export function useIsDark() {

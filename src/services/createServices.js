@@ -1,4 +1,4 @@
-import { httpsCallable } from 'firebase/functions';
+import { appearance } from './appearance';
 import { createAuthService } from './auth';
 import { checkout } from './checkout';
 import { connectivity } from './connectivity';
@@ -7,6 +7,7 @@ import { createDatabaseService } from './database';
 import { datePicker } from './datePicker';
 import { device } from './device';
 import { files } from './files';
+import { createFunctionCaller } from './functions';
 import { haptics } from './haptics';
 import { sharing } from './sharing';
 
@@ -15,7 +16,8 @@ export function createServices({ auth, firestore, functions }) {
   return {
     auth: createAuthService(auth),
     database: createDatabaseService(firestore),
-    callFunction: async (name, input) => (await httpsCallable(functions, name)(input)).data,
+    callFunction: createFunctionCaller({ auth, functions }),
+    appearance,
     checkout,
     connectivity,
     contact,

@@ -9,9 +9,9 @@ import {
   onSnapshot,
   orderBy,
   query,
+  runTransaction,
   serverTimestamp,
   setDoc,
-  updateDoc,
   where,
 } from 'firebase/firestore';
 
@@ -45,9 +45,16 @@ function createListReader() {
 }
 
 export function createDatabaseService(firestore) {
-  const getManagerReference = (managerId) => doc(firestore, 'managers', managerId);
   const getDeviceReference = (managerId, deviceId) =>
     doc(firestore, 'devices', `${managerId}_${deviceId}`);
+
+  // `updateDoc` would leave a pending write, which holds back the server's changes to the manager
+  // until it is acknowledged, and which is still sent after its timeout has been reported.
+  function updateManager(managerId, fields) {
+    return runTransaction(firestore, async (transaction) => {
+      transaction.update(doc(firestore, 'managers', managerId), fields);
+    });
+  }
 
   return {
     /** `descriptor` is `{ collection, id }` or `{ collection, where, orderBy, limit }`. */
@@ -71,10 +78,10 @@ export function createDatabaseService(firestore) {
       await enableNetwork(firestore);
     },
 
-    updateManager: (managerId, fields) => updateDoc(getManagerReference(managerId), fields),
+    updateManager,
 
     markActivityRead: (managerId) =>
-      updateDoc(getManagerReference(managerId), { activityReadAt: serverTimestamp() }),
+      updateManager(managerId, { activityReadAt: serverTimestamp() }),
 
     saveDevice: (managerId, device) =>
       setDoc(getDeviceReference(managerId, device.deviceId), {

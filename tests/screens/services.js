@@ -12,7 +12,8 @@ function createObserverMock() {
 /** `callables` maps a name to its implementation; `overrides` adds or replaces service methods. */
 export function createTestServices({ collections, callables = {}, overrides }) {
   const services = {
-    auth: { signOut: createAsyncMock() },
+    appearance: { setColorScheme: jest.fn() },
+    auth: { observeUser: createObserverMock(), signOut: createAsyncMock() },
     database: createMemoryDatabase(collections),
     callFunction: jest.fn(async (name, input) => callables[name](input)),
     connectivity: { observeOnline: createObserverMock(), observeForeground: createObserverMock() },

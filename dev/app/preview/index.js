@@ -9,6 +9,7 @@ function skipHaptic() {}
 
 /** Replacements for the phone services that a browser lacks. */
 export const previewServices = {
+  appearance: { setColorScheme: () => {} },
   connectivity,
   contact,
   datePicker,

@@ -17,7 +17,7 @@ export function useNameForm(onSaved) {
   });
 
   const submitForm = handleSubmit(async (profile) => {
-    // Firestore would queue an offline write and apply it after the timeout has been reported.
+    // The keyboard's return key submits even while the button is disabled.
     if (!isOnline) return;
     const { isSuccess } = await updateManager.run(profile);
     if (!isSuccess) return;
