@@ -24,10 +24,13 @@ function updateEntry(key, fields) {
 
 function openSubscription(key, { database, managerId, descriptor, isCached }) {
   let isOpen = true;
-  const saveEntry = throttle(
-    (entry) => writeCacheEntry(key, entry, [...subscriptions.keys()]),
-    CACHE_WRITE_INTERVAL_MS,
-  );
+  let unsavedEntry = null;
+  const scheduleSave = throttle(saveEntry, CACHE_WRITE_INTERVAL_MS);
+
+  function saveEntry() {
+    if (unsavedEntry) writeCacheEntry(key, unsavedEntry, [...subscriptions.keys()]);
+    unsavedEntry = null;
+  }
 
   async function restoreEntry() {
     const hasData = () => useQueryStore.getState()[key]?.data !== undefined;
@@ -38,7 +41,9 @@ function openSubscription(key, { database, managerId, descriptor, isCached }) {
   function handleData(data) {
     const syncedAt = new Date();
     updateEntry(key, { data, syncedAt, isLive: true, errorCode: null });
-    if (isCached) saveEntry({ data, syncedAt });
+    if (!isCached) return;
+    unsavedEntry = { data, syncedAt };
+    scheduleSave();
   }
 
   updateEntry(key, { collection: descriptor.collection, errorCode: null });
@@ -54,8 +59,9 @@ function openSubscription(key, { database, managerId, descriptor, isCached }) {
   function close() {
     isOpen = false;
     listener.stop();
-    saveEntry.flush();
-    saveEntry.cancel();
+    // lodash's `flush` would leave its timer running.
+    scheduleSave.cancel();
+    saveEntry();
     updateEntry(key, isCached ? { isLive: false } : { isLive: false, data: undefined });
     subscriptions.delete(key);
   }

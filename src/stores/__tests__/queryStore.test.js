@@ -145,3 +145,14 @@ test('a record that is in two lists is taken from the one that received it last'
 
   expect(findListedRecord(entries, 'requests', 'request-1')).toBe(approved);
 });
+
+test('closing a query saves its last snapshot and leaves no timer', async () => {
+  const unsubscribe = subscribe();
+  getListener().onData([]);
+  getListener().onData(ROWS);
+
+  unsubscribe();
+
+  expect(await readCacheEntry(KEY)).toMatchObject({ data: ROWS });
+  expect(jest.getTimerCount()).toBe(0);
+});

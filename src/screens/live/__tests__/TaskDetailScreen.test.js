@@ -103,7 +103,8 @@ test('opens a proof full screen', async () => {
 test('shows the fields of a listed earning while offline without the task', async () => {
   await renderDetail({ tasks: 'loading', earnings: 'loading' }, { isOnline: false });
 
-  act(() => useQueryStore.setState({ earningList: { collection: 'earnings', data: [EARNING] } }));
+  const data = [{ ...EARNING, receivedAt: new Date() }];
+  act(() => useQueryStore.setState({ earningList: { collection: 'earnings', data } }));
 
   expect(screen.getByText('Pharmacy run to Yaba')).toBeOnTheScreen();
   expect(screen.getByText('₦180')).toBeOnTheScreen();
