@@ -1,12 +1,12 @@
 import { formatCode } from '@vouchline/domain/codes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Column } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
+import { QrCode } from './QrCode';
 
 export function QrCodeSheet({ code, onClose }) {
   const { t } = useTranslation('codes');
@@ -25,12 +25,7 @@ export function QrCodeSheet({ code, onClose }) {
             { backgroundColor: colors.qrBackground, borderColor: colors.border },
           ]}
         >
-          <QRCode
-            value={code.code}
-            size={196}
-            color={colors.qrForeground}
-            backgroundColor={colors.qrBackground}
-          />
+          <QrCode text={code.code} size={196} color={colors.qrForeground} />
         </View>
         <Text variant="code">{formattedCode}</Text>
         <Text color="secondary" align="center">
