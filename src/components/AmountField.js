@@ -3,7 +3,7 @@ import { NUMBER_FORMATS } from '@vouchline/domain/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { INPUT_STYLE, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import { getMaxFontScale, INPUT_STYLE, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
 import { useAccount } from '../hooks/useAccount';
 import { useColors } from '../hooks/useTheme';
 import { Card } from './Card';
@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 // A longer amount, or a larger scale, does not fit one line on a 320-point screen.
 const MAX_HERO_LENGTH = 9;
-const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = getMaxFontScale(TEXT_STYLES.amountHero.fontSize);
 
 /** A large input for an amount in the manager's currency. Other props go to the TextInput. */
 export function AmountField({ label, hint, error, value, onBlur, ...inputProps }) {

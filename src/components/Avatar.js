@@ -3,7 +3,7 @@ import { getInitials } from '../utils/names';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-const AVATAR_TONES = ['primary', 'accent', 'success', 'warning'];
+const AVATAR_TONES = ['primary', 'accent', 'warning'];
 const LARGE_SIZE = 56;
 
 function getToneForName(name) {

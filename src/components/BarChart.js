@@ -11,7 +11,7 @@ const BAR_RADIUS = 7;
 const COMPACT_BAR_WIDTH = 9;
 const MUTED_OPACITY = 0.35;
 
-// Seven labels share one line, so they cannot follow the largest text sizes.
+// The value label has a fixed width, so it cannot follow the largest text sizes.
 const MAX_LABEL_SCALE = 1.15;
 
 function getBarHeights(bars, chartHeight) {
@@ -89,7 +89,8 @@ export function BarChart({ label, bars, selectedKey, onSelect, height = 104, col
           variant={isSelected ? 'captionStrong' : 'caption'}
           color={isSelected ? 'text' : 'secondary'}
           align="center"
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          numberOfLines={1}
+          allowFontScaling={false}
         >
           {bar.label}
         </Text>

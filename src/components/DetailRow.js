@@ -6,7 +6,7 @@ import { Text } from './Text';
 /** A label and its value, for a RowGroup with `dividerInset="text"`. */
 export function DetailRow({ label, value, color }) {
   return (
-    <Row accessible gap="lg" style={styles.row}>
+    <Row accessible isWrapping gap={null} style={styles.row}>
       <Text variant="caption" color="secondary" style={styles.label}>
         {label}
       </Text>
@@ -18,7 +18,14 @@ export function DetailRow({ label, value, color }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 46, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm + 2 },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, minWidth: 0 },
+  row: {
+    minHeight: 46,
+    alignContent: 'center',
+    columnGap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm + 2,
+  },
+  label: { flexShrink: 1 },
+  // A value that does not fit beside its label takes the next line, so that no number is split.
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

@@ -5,9 +5,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { Button } from './Button';
+import { DecisionPrompt } from './DecisionSheet';
 import { FormTextField } from './FormTextField';
-import { Column } from './Layout';
 import { MutationButton } from './MutationButton';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -38,19 +37,6 @@ function ReasonField({ control, characterCount }) {
   );
 }
 
-function DiscardPrompt({ onKeep, onDiscard }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Text color="secondary">{t('reasonSheet.discardBody')}</Text>
-      <Column gap="sm">
-        <Button label={t('reasonSheet.keep')} onPress={onKeep} />
-        <Button variant="dangerTinted" label={t('reasonSheet.discard')} onPress={onDiscard} />
-      </Column>
-    </>
-  );
-}
-
 /**
  * States the consequence of a mutation and passes a valid reason to `onSubmit`. Closing with typed
  * text asks first. `children` go above the consequence; other props go to its MutationButton.
@@ -77,7 +63,13 @@ export function ReasonSheet({ title, body, onSubmit, onClose, children, ...butto
       onClose={requestClose}
     >
       {isConfirmingDiscard ? (
-        <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
+        <DecisionPrompt
+          body={t('reasonSheet.discardBody')}
+          label={t('reasonSheet.discard')}
+          cancelLabel={t('reasonSheet.keep')}
+          onPress={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
       ) : (
         <>
           {children}

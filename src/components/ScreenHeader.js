@@ -23,11 +23,13 @@ function BackButton() {
 /** A root screen has a large title and no back button. */
 export function ScreenHeader({ title, isRoot, action }) {
   return (
-    <Row style={styles.header}>
-      {!isRoot && <BackButton />}
-      <Text role="heading" variant={isRoot ? 'title' : 'subheading'} style={styles.title}>
-        {title}
-      </Text>
+    <Row isWrapping justify="space-between" style={styles.header}>
+      <Row style={[styles.heading, action && styles.headingWithAction]}>
+        {!isRoot && <BackButton />}
+        <Text role="heading" variant={isRoot ? 'title' : 'subheading'} style={styles.title}>
+          {title}
+        </Text>
+      </Row>
       {action}
     </Row>
   );
@@ -36,9 +38,13 @@ export function ScreenHeader({ title, isRoot, action }) {
 const styles = StyleSheet.create({
   header: {
     minHeight: SIZES.touchTarget + SPACING.md * 2,
+    alignContent: 'center',
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.md,
   },
   backButton: { marginLeft: -SPACING.md, marginRight: -SPACING.xs },
-  title: { flex: 1 },
+  heading: { flexShrink: 1 },
+  // An icon always fits beside the title; a wider action wraps to its own line.
+  headingWithAction: { maxWidth: '80%' },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -3,7 +3,14 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { INPUT_STYLE, RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import {
+  getMaxFontScale,
+  INPUT_STYLE,
+  RADII,
+  SIZES,
+  SPACING,
+  TEXT_STYLES,
+} from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -35,7 +42,7 @@ export function SearchField({ label, value, onChangeText }) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={SIZES.maxFontScale}
+        maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES.input.fontSize)}
         style={[styles.input, { color: colors.text }]}
       />
       {value !== '' && (

@@ -45,7 +45,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.field },
-  target: { flex: 1, minHeight: SIZES.touchTarget, padding: 3 },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: '25%', minHeight: SIZES.touchTarget, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

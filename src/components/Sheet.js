@@ -46,6 +46,7 @@ export function Sheet({ title, onClose, hasUnsavedInput = false, isList = false,
   const sheetStyle = {
     paddingBottom: insets.bottom,
     backgroundColor: colors.surface,
+    borderColor: colors.border,
     transform: [{ translateY }],
   };
 
@@ -90,9 +91,14 @@ export function Sheet({ title, onClose, hasUnsavedInput = false, isList = false,
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   dismissArea: { flex: 1 },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  sheet: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
   tallSheet: { height: '85%' },
   header: { paddingTop: SPACING.lg, paddingLeft: SPACING.screen, paddingRight: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: SPACING.lg, padding: SPACING.screen, paddingTop: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { SIZES, TEXT_STYLES } from '../constants/theme';
+import { getMaxFontScale, TEXT_STYLES } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 
 /** `variant` is a key of TEXT_STYLES, and `color` is a key of the theme's colors. */
@@ -7,7 +7,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={SIZES.maxFontScale}
+      maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES[variant].fontSize)}
       style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { INPUT_STYLE, RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import {
+  getMaxFontScale,
+  INPUT_STYLE,
+  RADII,
+  SIZES,
+  SPACING,
+  TEXT_STYLES,
+} from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -26,7 +33,7 @@ export function TextField({ label, hint, error, leading, trailing, onBlur, style
         {leading}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={SIZES.maxFontScale}
+          maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES.input.fontSize)}
           placeholderTextColor={colors.secondary}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

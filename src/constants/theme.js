@@ -103,6 +103,14 @@ export const TEXT_STYLES = {
   code: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, letterSpacing: 2 },
 };
 
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** Body text can double; larger styles scale less, as the system's own do. */
+export function getMaxFontScale(fontSize) {
+  return Math.min(MAX_FONT_SCALE, Math.max(1, MAX_SCALED_FONT_SIZE / fontSize));
+}
+
 /** A TextInput that fills a row of a bordered field. The field's border shows the focus. */
 export const INPUT_STYLE = {
   flex: 1,
@@ -116,4 +124,4 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 
 
 export const RADII = { tile: 12, field: 14, button: 16, card: 20, sheet: 28, pill: 999 };
 
-export const SIZES = { touchTarget: 44, button: 52, iconStroke: 1.75, maxFontScale: 2 };
+export const SIZES = { touchTarget: 44, button: 52, iconStroke: 1.75 };

@@ -32,14 +32,23 @@ function readDocument(snapshot) {
   return snapshot.exists() ? { ...toRecord(snapshot), receivedAt: new Date() } : null;
 }
 
-/** Converts only changed documents, so an unchanged row keeps its identity and is not rendered. */
+/**
+ * Converts only changed documents, so an unchanged row keeps its identity and is not rendered.
+ * `isLiveUpdate` marks a record that arrived after the first confirmed snapshot.
+ */
 function createListReader() {
   const recordsById = new Map();
+  let hasSynced = false;
   return (snapshot) => {
-    for (const change of snapshot.docChanges()) {
-      if (change.type === 'removed') recordsById.delete(change.doc.id);
-      else recordsById.set(change.doc.id, readDocument(change.doc));
+    for (const { type, doc: changedDocument } of snapshot.docChanges()) {
+      if (type === 'removed') recordsById.delete(changedDocument.id);
+      else
+        recordsById.set(changedDocument.id, {
+          ...readDocument(changedDocument),
+          isLiveUpdate: hasSynced,
+        });
     }
+    hasSynced ||= !snapshot.metadata.fromCache;
     return snapshot.docs.map(({ id }) => recordsById.get(id));
   };
 }

@@ -16,7 +16,6 @@ const TIME = { hour: '2-digit', minute: '2-digit', hour12: false };
 const DATE_STYLES = {
   time: TIME,
   timeWithSeconds: { ...TIME, second: '2-digit' },
-  weekday: { weekday: 'short' },
   weekdayTime: { weekday: 'short', ...TIME },
   day: { day: 'numeric' },
   shortDate: { day: 'numeric', month: 'short' },
@@ -42,12 +41,16 @@ const getNumberFormat = memoize(
   joinArguments,
 );
 
+function toLargestUnit(minuteCount) {
+  if (minuteCount < MINUTES_PER_HOUR) return { unit: 'minutes', count: minuteCount };
+  if (minuteCount < MINUTES_PER_DAY)
+    return { unit: 'hours', count: Math.floor(minuteCount / MINUTES_PER_HOUR) };
+  return { unit: 'days', count: Math.floor(minuteCount / MINUTES_PER_DAY) };
+}
+
 function formatDuration(t, minuteCount) {
-  if (minuteCount < MINUTES_PER_HOUR) return t('duration.minutes', { count: minuteCount });
-  if (minuteCount >= MINUTES_PER_DAY) {
-    return t('duration.days', { count: Math.floor(minuteCount / MINUTES_PER_DAY) });
-  }
-  return t('duration.hours', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+  const { unit, count } = toLargestUnit(minuteCount);
+  return t(`duration.${unit}`, { count });
 }
 
 export function createFormatters({ t, language, currency, timeZone, areAmountsHidden }) {
@@ -86,6 +89,8 @@ export function createFormatters({ t, language, currency, timeZone, areAmountsHi
       getDateFormat(language, timeZone, style).format(time),
 
     formatCalendarDate,
+    /** `Intl` has no short weekday names in Swahili. */
+    formatWeekday: (date) => t(`weekdays.${new Date(`${date}T12:00:00Z`).getUTCDay()}`),
     /** Names the day of `time` for a section title. `today` is a `YYYY-MM-DD` string. */
     formatDayTitle(time, today, style) {
       const date = getLocalDate(time, timeZone);
@@ -97,7 +102,8 @@ export function createFormatters({ t, language, currency, timeZone, areAmountsHi
     formatTimeAgo(time, now) {
       const minuteCount = differenceInMinutes(now, time);
       if (minuteCount < 1) return t('duration.justNow');
-      return t('duration.ago', { duration: formatDuration(t, minuteCount) });
+      const { unit, count } = toLargestUnit(minuteCount);
+      return t(`duration.ago.${unit}`, { count });
     },
 
     /** Rounds to the nearest day above one day, so that a new 14-day code reads "14 days". */

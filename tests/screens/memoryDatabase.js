@@ -59,7 +59,7 @@ export function createMemoryDatabase(initialCollections) {
   function saveRecord(name, fields) {
     const records = collections[name] ?? [];
     const previous = records.find(({ id }) => id === fields.id);
-    const record = { ...previous, receivedAt: new Date(), ...fields };
+    const record = { ...previous, receivedAt: new Date(), isLiveUpdate: true, ...fields };
     setCollection(name, [...records.filter((item) => item !== previous), record]);
   }
 

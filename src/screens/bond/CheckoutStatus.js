@@ -42,9 +42,22 @@ export function CheckoutStatus({
     );
   }
 
+  // Also offered while waiting, because the browser may never report that it has closed.
+  const footer = topUp && (
+    <>
+      <Button
+        icon={ExternalLink}
+        label={t('checkout.reopen')}
+        isDisabled={!isOnline}
+        onPress={() => onOpenPage(topUp.checkoutUrl)}
+      />
+      <Button isCompact variant="plain" label={t('checkout.changeAmount')} onPress={returnToForm} />
+    </>
+  );
+
   if (!topUp || isAwaitingResult) {
     return (
-      <Screen {...screenProps}>
+      <Screen {...screenProps} footer={footer}>
         <PaymentOutcome
           status="pending"
           title={t('checkout.waiting')}
@@ -56,17 +69,6 @@ export function CheckoutStatus({
     );
   }
 
-  const footer = (
-    <>
-      <Button
-        icon={ExternalLink}
-        label={t('checkout.reopen')}
-        isDisabled={!isOnline}
-        onPress={() => onOpenPage(topUp.checkoutUrl)}
-      />
-      <Button isCompact variant="plain" label={t('checkout.changeAmount')} onPress={returnToForm} />
-    </>
-  );
   return (
     <Screen {...screenProps} footer={footer}>
       <PaymentOutcome

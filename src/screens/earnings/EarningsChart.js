@@ -8,7 +8,7 @@ import { listBarDates, sumDays } from './earningsPeriod';
 /** A tap shows the bar's amount; in the day view it also changes the day. */
 export function EarningsChart({ period, date, today, dayTotals, onChangeDate }) {
   const { t } = useTranslation('earnings');
-  const { formatBalance, formatCalendarDate } = useFormat();
+  const { formatBalance, formatCalendarDate, formatWeekday } = useFormat();
   const [tappedKey, setTappedKey] = useState(null);
 
   function formatDates(dates, style) {
@@ -21,7 +21,7 @@ export function EarningsChart({ period, date, today, dayTotals, onChangeDate }) 
     return {
       key: dates[0],
       value,
-      label: formatDates(dates, period === 'month' ? 'day' : 'weekday'),
+      label: period === 'month' ? formatDates(dates, 'day') : formatWeekday(dates[0]),
       valueLabel: formatBalance(value),
       description: `${formatDates(dates, 'dayMonth')}: ${formatBalance(value)}`,
       isDisabled: dates[0] > today,

@@ -74,7 +74,7 @@ export function HomeHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm + 2 },
+  header: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.md },
   badge: {
     position: 'absolute',
     top: 3,

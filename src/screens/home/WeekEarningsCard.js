@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CompactBarChart } from '../../components/BarChart';
 import { HeroAmount } from '../../components/HeroAmount';
 import { HeroCard } from '../../components/HeroCard';
@@ -13,6 +13,8 @@ import { useRecentClusterDays } from '../../hooks/usePeriodTotals';
 import { useToday } from '../../hooks/useToday';
 import { summarizeWeek } from './weekSummary';
 
+// On a narrower screen the chart does not fit beside the amount, and follows the caption.
+const MIN_INLINE_CHART_WIDTH = 360;
 const TREND_BY_SIGN = { 1: 'up', 0: 'level', '-1': 'down' };
 
 function formatCaption(t, format, week) {
@@ -21,7 +23,7 @@ function formatCaption(t, format, week) {
     const dates = [...new Set([firstDate, lastDate])];
     return t(`earnings.${TREND_BY_SIGN[Math.sign(percent)]}`, {
       percent: format.formatPercent(Math.abs(percent) / 100),
-      days: dates.map((date) => format.formatCalendarDate(date, 'weekday')).join('–'),
+      days: dates.map(format.formatWeekday).join('–'),
     });
   }
   if (week?.lastWeekAmount > 0) {
@@ -37,6 +39,16 @@ export function WeekEarningsCard() {
   const today = useToday();
   const dayTotals = useRecentClusterDays().data;
   const week = dayTotals && summarizeWeek(dayTotals, today);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_INLINE_CHART_WIDTH;
+  const chart = week && (
+    <CompactBarChart
+      bars={week.bars}
+      selectedKey={today}
+      color="onHero"
+      selectedColor="heroAccent"
+    />
+  );
 
   return (
     <Touchable onPress={() => navigation.navigate('Earnings')}>
@@ -49,18 +61,12 @@ export function WeekEarningsCard() {
             </Text>
             <HeroAmount color="onHero">{format.formatBalance(week?.amount)}</HeroAmount>
           </Column>
-          {week && (
-            <CompactBarChart
-              bars={week.bars}
-              selectedKey={today}
-              color="onHero"
-              selectedColor="heroAccent"
-            />
-          )}
+          {!isNarrow && chart}
         </Row>
         <Text variant="caption" color="onHeroSecondary">
           {formatCaption(t, format, week)}
         </Text>
+        {isNarrow && chart}
       </HeroCard>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LIVE_TASK_STATUSES } from '@vouchline/domain/tasks';
+import { minutesInDay } from 'date-fns/constants';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -59,7 +60,14 @@ export const LiveTaskCard = memo(function LiveTaskCard({ task, elapsedMinutes, i
       <Row isWrapping justify="space-between">
         <TaskStatusBadge task={task} isStalled={isStalled} />
         <Text variant="caption" color="secondary">
-          {t('updateArrived', { time: formatDate(task.receivedAt, 'timeWithSeconds') })}
+          {task.isLiveUpdate
+            ? t('updateArrived', { time: formatDate(task.receivedAt, 'timeWithSeconds') })
+            : t('updated', {
+                time: formatDate(
+                  task.updatedAt,
+                  elapsedMinutes < minutesInDay ? 'time' : 'dateTime',
+                ),
+              })}
         </Text>
       </Row>
     </Card>

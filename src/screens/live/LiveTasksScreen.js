@@ -124,4 +124,4 @@ export function LiveTasksScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ actions: { maxWidth: '60%', marginRight: -SPACING.md } });
+const styles = StyleSheet.create({ actions: { flexShrink: 1, marginRight: -SPACING.md } });

@@ -18,7 +18,7 @@ function DisabledReason({ message, remedy }) {
   const navigation = useNavigation();
 
   return (
-    <Row gap="md">
+    <Row isWrapping gap="md">
       <Text
         variant="caption"
         color="secondary"
@@ -75,7 +75,7 @@ export function VouchActions({ vouchAction, rejectAction, ...reasonProps }) {
 }
 
 const styles = StyleSheet.create({
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexBasis: '55%' },
   reject: { flexGrow: 1 },
   vouch: { flexGrow: 3 },
 });

@@ -54,12 +54,7 @@ export function SignInHero({ onLayout }) {
         <LanguageButton />
       </Row>
       <Column gap="md">
-        <Text
-          role="heading"
-          variant={isCompact ? 'title' : 'display'}
-          color="onHero"
-          maxFontSizeMultiplier={1.4}
-        >
+        <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onHero">
           {t('headline')}
         </Text>
         {!isCompact && <Text color="onHeroSecondary">{t('tagline')}</Text>}

@@ -38,12 +38,18 @@ async function renderManyTasks() {
 }
 
 test('shows the member, value, elapsed time and arrival time in the cluster’s zone', async () => {
-  await renderTasks([buildTask({ assignedAt: subMinutes(NOW, 65) })]);
+  await renderTasks([buildTask({ assignedAt: subMinutes(NOW, 65), isLiveUpdate: true })]);
 
   expect(screen.getByText('Tunde Bakare · ₦4,500')).toBeOnTheScreen();
   expect(screen.getByText('1 h 05')).toBeOnTheScreen();
   expect(screen.getByText('Update arrived 14:32:08')).toBeOnTheScreen();
   expect(screen.getByText('Live')).toBeOnTheScreen();
+});
+
+test('shows the task’s own update time until a change arrives while listening', async () => {
+  await renderTasks([buildTask({ updatedAt: subMinutes(NOW, 10) })]);
+
+  expect(screen.getByText('Updated 14:22')).toBeOnTheScreen();
 });
 
 test('advances the elapsed time and flags a task when it reaches the threshold', async () => {
