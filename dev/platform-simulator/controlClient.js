@@ -16,7 +16,7 @@ export async function sendCommand(name, input = {}) {
 }
 
 /** Returns the newest message to `to` (an email, E.164 number or push token) from `since` on. */
-export function waitForMessage({ to, channel, since = new Date(0) }) {
+function waitForMessage({ to, channel, since = new Date(0) }) {
   async function findMessage() {
     const messages = await sendCommand('listMessages', { to, channel });
     return messages.findLast(({ receivedAt }) => new Date(receivedAt) >= since);

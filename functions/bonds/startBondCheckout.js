@@ -1,9 +1,5 @@
-import {
-  findTopUpViolation,
-  getTopUpLimits,
-  isBondFunded,
-  startBondCheckoutSchema,
-} from '@vouchline/domain/bonds';
+import { findTopUpViolation, getTopUpLimits, isBondFunded } from '@vouchline/domain/bonds';
+import { paymentRequestSchema } from '@vouchline/domain/wallet';
 import { collections } from '../lib/collections.js';
 import { loadDocument } from '../lib/documents.js';
 import { PreconditionError } from '../lib/errors.js';
@@ -39,7 +35,7 @@ async function openCheckout({ result: { transactionId }, now }) {
 
 export const startBondCheckoutAction = {
   name: 'startBondCheckout',
-  schema: startBondCheckoutSchema,
+  schema: paymentRequestSchema,
   secrets: [PLATFORM_API_TOKEN],
   prepare: assertEmailConfirmed,
   transact: createTopUp,

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 import { amountSchema, idSchema, normalizedTextSchema, TEXT_LIMITS } from './fields.js';
 import { MAX_AMOUNT } from './money.js';
-import { paymentRequestSchema } from './wallet.js';
 
 /** The platform's payment page redirects here, which closes the app's browser. */
 export const CHECKOUT_RETURN_URL = 'vouchline://checkout';
-
-export const startBondCheckoutSchema = paymentRequestSchema;
 
 export const bondPenalizedSchema = z.object({
   managerId: idSchema,

@@ -13,8 +13,6 @@ export const paymentRequestSchema = z.object({
   amount: z.int('amount_not_integer').positive('amount_not_positive'),
 });
 
-export const requestWithdrawalSchema = paymentRequestSchema;
-
 export const linkPayoutAccountSchema = z.object({
   providerCode: z.string('provider_required').min(1, 'provider_required').pipe(idSchema),
   accountNumber: z

@@ -1,7 +1,7 @@
 import {
   findWithdrawalViolation,
   getWithdrawalLimits,
-  requestWithdrawalSchema,
+  paymentRequestSchema,
 } from '@vouchline/domain/wallet';
 import { logger } from 'firebase-functions';
 import { collections } from '../lib/collections.js';
@@ -49,7 +49,7 @@ async function startPayout({ result, now }) {
 
 export const requestWithdrawalAction = {
   name: 'requestWithdrawal',
-  schema: requestWithdrawalSchema,
+  schema: paymentRequestSchema,
   secrets: [PLATFORM_API_TOKEN],
   transact: reserveWithdrawal,
   afterCommit: startPayout,

@@ -6,13 +6,22 @@ import { StyleSheet, TextInput } from 'react-native';
 import { getMaxFontScale, INPUT_STYLE, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
 import { useAccount } from '../hooks/useAccount';
 import { useColors } from '../hooks/useTheme';
+import { getDeviceDecimalSeparator } from '../services/locale';
 import { Card } from './Card';
+import { FieldMessage } from './FieldMessage';
 import { Row } from './Layout';
 import { Text } from './Text';
 
 // A longer amount, or a larger scale, does not fit one line on a 320-point screen.
 const MAX_HERO_LENGTH = 9;
 const MAX_FONT_SCALE = getMaxFontScale(TEXT_STYLES.amountHero.fontSize);
+
+/** The decimal keypad has only the device's separator, which the app's language may not accept. */
+function getInputMode(currency, language) {
+  if (getCurrencyExponent(currency) === 0) return 'numeric';
+  const hasSeparatorKey = getDeviceDecimalSeparator() === NUMBER_FORMATS[language].decimalSeparator;
+  return hasSeparatorKey ? 'decimal' : 'text';
+}
 
 /** A large input for an amount in the manager's currency. Other props go to the TextInput. */
 export function AmountField({ label, hint, error, value, onBlur, ...inputProps }) {
@@ -41,7 +50,7 @@ export function AmountField({ label, hint, error, value, onBlur, ...inputProps }
         </Text>
         <TextInput
           aria-label={label}
-          inputMode={getCurrencyExponent(currency) > 0 ? 'decimal' : 'numeric'}
+          inputMode={getInputMode(currency, i18n.language)}
           enterKeyHint="done"
           autoComplete="off"
           selectTextOnFocus
@@ -55,13 +64,7 @@ export function AmountField({ label, hint, error, value, onBlur, ...inputProps }
           {...inputProps}
         />
       </Row>
-      <Text
-        variant="caption"
-        color={error ? 'danger' : 'secondary'}
-        role={error ? 'alert' : undefined}
-      >
-        {error ?? hint}
-      </Text>
+      <FieldMessage error={error} hint={hint} />
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import {
   TEXT_STYLES,
 } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
+import { FieldMessage } from './FieldMessage';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -47,15 +48,7 @@ export function TextField({ label, hint, error, leading, trailing, onBlur, style
         />
         {trailing}
       </Row>
-      {Boolean(error ?? hint) && (
-        <Text
-          variant="caption"
-          color={error ? 'danger' : 'secondary'}
-          role={error ? 'alert' : undefined}
-        >
-          {error ?? hint}
-        </Text>
-      )}
+      <FieldMessage error={error} hint={hint} />
     </Column>
   );
 }

@@ -63,10 +63,10 @@ export function useCallable(name) {
     return callFunction(name, { ...input, idempotencyKey: unsettledCall.current.idempotencyKey });
   });
 
-  // A refused call stores nothing under its key, so only a success needs a new one.
+  // A key is spent once its call has stored something: a success, or a payment that has failed.
   async function run(input) {
     const outcome = await mutation.run(input);
-    if (outcome.isSuccess) unsettledCall.current = null;
+    if (outcome.isSuccess || outcome.error?.details.transactionId) unsettledCall.current = null;
     return outcome;
   }
 

@@ -9,3 +9,7 @@ export function getDeviceLanguage() {
 export function getDeviceCountry() {
   return getLocales()[0].regionCode;
 }
+
+export function getDeviceDecimalSeparator() {
+  return getLocales()[0].decimalSeparator;
+}

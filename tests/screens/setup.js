@@ -17,7 +17,7 @@ jest.mock('expo-linking', () => ({
   clearInitialURL: jest.fn(),
 }));
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en', regionCode: 'NG' }],
+  getLocales: () => [{ languageCode: 'en', regionCode: 'NG', decimalSeparator: '.' }],
 }));
 
 // A missing translation fails the test that renders it.

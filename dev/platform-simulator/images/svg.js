@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-export function escapeXml(text) {
+function escapeXml(text) {
   return text.replace(/[<>&"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 

@@ -62,6 +62,15 @@ test('a call after a success gets a new idempotency key', async () => {
   expect(listKeys()[1]).not.toBe(listKeys()[0]);
 });
 
+test('a call after a failed payment gets a new idempotency key', async () => {
+  const { run, listKeys } = renderCallable(refuseWith('checkout_failed', { transactionId: 'a1' }));
+
+  await run({ amount: 100 });
+  await run({ amount: 100 });
+
+  expect(listKeys()[1]).not.toBe(listKeys()[0]);
+});
+
 test('a second call while one is pending is ignored', async () => {
   const { result, services } = renderCallable(() => ({}));
 

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { getMaxFontScale, TEXT_STYLES } from '../../../src/constants/theme.js';
 
 const REGULAR = { width: 390, height: 844 };
 const LARGE = { width: 430, height: 932 };
@@ -14,7 +15,7 @@ const VARIANTS = [
   { suffix: '390-light', viewport: REGULAR, appearance: 'light', language: 'en' },
 ];
 
-const LAYOUT_DELAY_MS = 300;
+const LAYOUT_DELAY_MS = 200;
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 function setPreferences(page, preferences) {
@@ -30,12 +31,18 @@ function setPreferences(page, preferences) {
 
 /** Approximates the phone's text size setting. Avatars and tab labels do not scale there either. */
 function setTextScale(page, textScale) {
-  return page.evaluate((zoom) => {
-    const styleSheet = new CSSStyleSheet();
+  const scalesByFontSize = Object.fromEntries(
+    Object.values(TEXT_STYLES).map(({ fontSize }) => [
+      fontSize,
+      Math.min(textScale, getMaxFontScale(fontSize)),
+    ]),
+  );
+  return page.evaluate((scales) => {
     const fixedText = '[dir="auto"] *, [aria-hidden="true"] *, a[role="tab"] *';
-    styleSheet.insertRule(`[dir="auto"]:not(${fixedText}) { zoom: ${zoom} }`);
-    document.adoptedStyleSheets = [styleSheet];
-  }, textScale);
+    for (const element of document.querySelectorAll(`[dir="auto"]:not(${fixedText})`)) {
+      element.style.zoom = scales[parseFloat(getComputedStyle(element).fontSize)] ?? 1;
+    }
+  }, scalesByFontSize);
 }
 
 async function listSeriousViolations(page) {
@@ -50,6 +57,7 @@ export async function captureScreen(page, name) {
   for (const { suffix, viewport, textScale = 1, ...preferences } of VARIANTS) {
     await page.setViewportSize(viewport);
     await setPreferences(page, preferences);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     await setTextScale(page, textScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });

@@ -232,3 +232,19 @@ test('ignores an invalid amount in a link', async () => {
 
   expect(screen.getByLabelText('Top-up amount')).toHaveDisplayValue('');
 });
+
+test.each([
+  ['NGN', 'en', 'decimal'],
+  ['XOF', 'fr', 'numeric'],
+  ['NGN', 'fr', 'text'],
+])(
+  'on an English device, a %s amount in %s uses the %s keyboard',
+  async (currency, language, mode) => {
+    await renderCheckout(TopUpScreen, { manager: { currency }, language });
+
+    expect(screen.getByLabelText(/^(Top-up amount|Montant de la .*)$/)).toHaveProp(
+      'inputMode',
+      mode,
+    );
+  },
+);
