@@ -10,8 +10,18 @@ import { useFormat } from '../../hooks/useFormat';
 
 const TILE_ROWS = [
   [
-    { counter: 'activeAgentCount', icon: Briefcase, screen: 'Members', params: { role: 'agent' } },
-    { counter: 'activeRiderCount', icon: Bike, screen: 'Members', params: { role: 'rider' } },
+    {
+      counter: 'activeAgentCount',
+      icon: Briefcase,
+      screen: 'Members',
+      params: { role: 'agent', status: 'active' },
+    },
+    {
+      counter: 'activeRiderCount',
+      icon: Bike,
+      screen: 'Members',
+      params: { role: 'rider', status: 'active' },
+    },
   ],
   [
     { counter: 'liveTaskCount', icon: Activity, screen: 'Live', params: { filter: 'all' } },

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays, subDays, subMinutes } from 'date-fns';
+import { buildDayTotal } from '../../../../tests/screens/periodTotals';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { buildTask } from '../../../../tests/screens/tasks';
 import { useQueryStore } from '../../../stores/queryStore';
@@ -28,13 +29,9 @@ function renderHome(collections, options) {
 }
 
 function buildDayTotals(amountsByDate) {
-  return Object.entries(amountsByDate).map(([startDate, earnedAmount]) => ({
-    id: startDate,
-    scope: 'cluster',
-    period: 'day',
-    startDate,
-    earnedAmount,
-  }));
+  return Object.entries(amountsByDate).map(([startDate, earnedAmount]) =>
+    buildDayTotal(startDate, { earnedAmount }),
+  );
 }
 
 function buildStalledTask(id) {
@@ -59,8 +56,8 @@ test('greets by the time in the cluster’s zone', async () => {
 
 test.each([
   ['Earnings this week', 'Earnings', undefined],
-  ['Active agents', 'Tabs', { screen: 'Members', params: { role: 'agent' } }],
-  ['Active riders', 'Tabs', { screen: 'Members', params: { role: 'rider' } }],
+  ['Active agents', 'Tabs', { screen: 'Members', params: { role: 'agent', status: 'active' } }],
+  ['Active riders', 'Tabs', { screen: 'Members', params: { role: 'rider', status: 'active' } }],
   ['Live tasks', 'Tabs', { screen: 'Live', params: { filter: 'all' } }],
   ['Pending requests', 'Tabs', { screen: 'Requests' }],
   ['Bond used', 'Tabs', { screen: 'Wallet' }],
