@@ -15,16 +15,12 @@ export async function sendCommand(name, input = {}) {
   throw new Error(`command=${name} failed, status=${response.status}: ${await response.text()}`);
 }
 
-/** Returns the newest message to `to` (an email, E.164 number or push token) from `since` on. */
-function waitForMessage({ to, channel, since = new Date(0) }) {
+/** Returns the newest code that `to` (an email or E.164 number) receives from `since` on. */
+export async function waitForSignInCode(to, since = new Date(0)) {
   async function findMessage() {
-    const messages = await sendCommand('listMessages', { to, channel });
+    const messages = await sendCommand('listMessages', { to });
     return messages.findLast(({ receivedAt }) => new Date(receivedAt) >= since);
   }
-  return waitUntil(findMessage, { description: `a message to=${to}` });
-}
-
-export async function waitForSignInCode(to, since) {
-  const { text } = await waitForMessage({ to, since });
+  const { text } = await waitUntil(findMessage, { description: `a message to=${to}` });
   return text.match(SIGN_IN_CODE_PATTERN)[0];
 }

@@ -1,6 +1,6 @@
 const MAX_MESSAGE_COUNT = 2000;
 
-/** Holds what the server sends to people: `channel` is `sms`, `email` or `push`. */
+/** Stores the server's outgoing messages: `channel` is `sms`, `email` or `push`. */
 export function createInbox() {
   const messages = [];
 

@@ -28,7 +28,7 @@ function createPaymentRouter({ payments, publicUrl, onPayoutCreated }) {
     const { result, isReplyLost } = payments.getControls(input.managerId);
     const existingPayment = payments.findPayment(input.transactionId);
     if (!existingPayment && result === 'refused') {
-      return response.status(422).json({ reason: 'payment_refused' });
+      return response.status(422).json({ reason: 'payment_declined' });
     }
 
     const payment = existingPayment ?? payments.createPayment(kind, input);

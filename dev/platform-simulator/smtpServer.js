@@ -3,9 +3,9 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 async function storeEmail(inbox, stream, { envelope }) {
-  const { from, subject, text, html } = await simpleParser(stream);
+  const { from, subject, text } = await simpleParser(stream);
   for (const { address } of envelope.rcptTo) {
-    inbox.addMessage({ channel: 'email', to: address, from: from.text, subject, text, html });
+    inbox.addMessage({ channel: 'email', to: address, from: from.text, subject, text });
   }
 }
 

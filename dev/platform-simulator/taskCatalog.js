@@ -31,7 +31,7 @@ export function selectRandomItem(items, random = Math.random) {
   return items[Math.floor(random() * items.length)];
 }
 
-/** Returns a believable `{ title, value }` for a member with `role`. */
+/** Returns a random `{ title, value }` for a member with `role`. */
 export function generateJob(role, random = Math.random) {
   const { title, values } = selectRandomItem(JOBS_BY_ROLE[role], random);
   return {

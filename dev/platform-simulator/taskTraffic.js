@@ -6,7 +6,7 @@ import { NEXT_TASK_STATUSES } from './tasks.js';
 const TARGET_TASK_COUNT = 5;
 const RATINGS = [4, 5, 5];
 
-/** Traffic moves only the tasks with this id prefix; a task assigned in the console stays put. */
+/** Traffic advances only the tasks with this id prefix, not those assigned in the console. */
 const TASK_ID_PREFIX = 'auto-';
 
 export function generateTrafficTaskId() {

@@ -12,7 +12,7 @@ import { generateTrafficTaskId } from '../platform-simulator/taskTraffic.js';
 import { callAction } from '../server.js';
 import { addRequest, createCode, createFundedManager } from './cluster.js';
 import { getLocalTime, HISTORY_DAY_COUNT, seedHistory } from './demoHistory.js';
-import { PENDING_APPLICANTS, WEAK_MEMBER_NAME } from './demoPeople.js';
+import { PENDING_APPLICANTS, UNRELIABLE_MEMBER_NAME } from './demoPeople.js';
 import { runTask } from './tasks.js';
 
 const BOND_AMOUNT = 25_000_000;
@@ -27,8 +27,8 @@ const RECENT_TASK_STATUSES = [
 
 async function seedClosedRequests(managerId, now) {
   const code = await createCode(managerId, { maxUses: 5, expiryDays: 14, now: subDays(now, 35) });
-  const lapsedApplicant = { legalName: 'Sola Martins', kycResult: 'pending' };
-  await addRequest(managerId, { ...lapsedApplicant, code, now: subDays(now, 33) });
+  const expiredApplicant = { legalName: 'Sola Martins', kycResult: 'pending' };
+  await addRequest(managerId, { ...expiredApplicant, code, now: subDays(now, 33) });
 
   const declinedApplicant = { legalName: 'Peter Okon', kycResult: 'failed' };
   const { requestId } = await addRequest(managerId, {
@@ -68,9 +68,9 @@ async function seedRecentTasks(members, now) {
       now: subMinutes(now, (RECENT_TASK_STATUSES.length - index) * 2),
     });
   }
-  const weakMember = members.find(({ legalName }) => legalName === WEAK_MEMBER_NAME);
+  const unreliableMember = members.find(({ legalName }) => legalName === UNRELIABLE_MEMBER_NAME);
   const stalledTask = { title: 'Documents to Apapa', value: 550_000, status: 'in_progress' };
-  await runTask(weakMember, { ...stalledTask, stepMinutes: 12, now: subMinutes(now, 47) });
+  await runTask(unreliableMember, { ...stalledTask, stepMinutes: 12, now: subMinutes(now, 47) });
 }
 
 export async function seedDemoCluster(login) {

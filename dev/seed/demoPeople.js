@@ -1,10 +1,10 @@
 const RELIABLE = { tasksPerDay: 0.55, failureRate: 0.02, ratings: [5, 5, 5, 4] };
 const AVERAGE = { tasksPerDay: 0.4, failureRate: 0.07, ratings: [5, 4, 4, 4, 3] };
-const WEAK = { tasksPerDay: 0.45, failureRate: 0.4, ratings: [4, 3, 3, 2] };
+const UNRELIABLE = { tasksPerDay: 0.45, failureRate: 0.4, ratings: [4, 3, 3, 2] };
 const NEW = { tasksPerDay: 0 };
 
 export const SUSPENDED_MEMBER_NAME = 'Segun Afolabi';
-export const WEAK_MEMBER_NAME = 'Musa Danjuma';
+export const UNRELIABLE_MEMBER_NAME = 'Musa Danjuma';
 
 export const DEMO_MEMBERS = [
   { legalName: 'Chinedu Okafor', role: 'rider', joinedDaysAgo: 60, ...RELIABLE },
@@ -12,10 +12,10 @@ export const DEMO_MEMBERS = [
   { legalName: 'Halima Yusuf', role: 'agent', joinedDaysAgo: 59, ...RELIABLE },
   { legalName: 'Emeka Nwosu', role: 'rider', joinedDaysAgo: 57, ...AVERAGE },
   { legalName: 'Funke Balogun', role: 'agent', joinedDaysAgo: 55, ...RELIABLE },
-  { legalName: SUSPENDED_MEMBER_NAME, role: 'rider', joinedDaysAgo: 52, ...WEAK },
+  { legalName: SUSPENDED_MEMBER_NAME, role: 'rider', joinedDaysAgo: 52, ...UNRELIABLE },
   { legalName: 'Ibrahim Sani', role: 'rider', joinedDaysAgo: 49, ...AVERAGE },
   { legalName: 'Ngozi Umeh', role: 'agent', joinedDaysAgo: 45, ...AVERAGE },
-  { legalName: WEAK_MEMBER_NAME, role: 'rider', joinedDaysAgo: 41, ...WEAK },
+  { legalName: UNRELIABLE_MEMBER_NAME, role: 'rider', joinedDaysAgo: 41, ...UNRELIABLE },
   { legalName: 'Blessing Etim', role: 'agent', joinedDaysAgo: 36, ...RELIABLE },
   { legalName: 'Tobi Ogunleye', role: 'rider', joinedDaysAgo: 30, ...AVERAGE },
   { legalName: 'Yakubu Garba', role: 'rider', joinedDaysAgo: 24, ...RELIABLE },

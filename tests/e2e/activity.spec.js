@@ -6,6 +6,7 @@ import { waitUntil } from '../../dev/waitUntil.js';
 import { collections } from '../../functions/lib/collections.js';
 import { expect, getButton, getText, test } from './support/fixtures.js';
 import { openApp } from './support/session.js';
+import { signOut } from './support/signIn.js';
 
 const APPLICANT = { legalName: 'Ngozi Okafor', kycResult: 'pending' };
 
@@ -64,9 +65,7 @@ test('a device gets no push after sign-out', async ({ page }) => {
   const { managerId } = login;
   const pushToken = await enablePush(page, login);
   await page.goto('/settings');
-  await getButton(page, 'Sign out').click();
-  await getButton(page, 'Yes, sign out').click();
-  await expect(getText(page, 'Send code')).toBeVisible();
+  await signOut(page);
   // All devices get an event in one request, so the other device's push ends the wait.
   const otherToken = `ExponentPushToken[${randomUUID()}]`;
   await collections.devices.doc(`${managerId}_other`).set({ managerId, pushToken: otherToken });

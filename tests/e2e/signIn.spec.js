@@ -4,6 +4,7 @@ import { expect, getButton, getText, test } from './support/fixtures.js';
 import {
   createPhoneNumber,
   enterCode,
+  enterIncorrectCode,
   enterName,
   getField,
   requestCode,
@@ -37,14 +38,16 @@ test('acceptance 1: a new account reaches Bond setup and cannot open Home', asyn
   }
 });
 
-test('an emailed code signs in after a wrong one and opens the deep link', async ({ page }) => {
+test('an emailed code signs in after an incorrect one and opens the deep link', async ({
+  page,
+}) => {
   const { email } = await createFundedManager();
   await page.goto('/codes');
   await page.getByRole('tab', { name: 'Email' }).click();
   await getField(page, 'Email address').fill(email);
   const code = await requestCode(page, email);
 
-  await enterCode(page, code === '000000' ? '111111' : '000000');
+  await enterIncorrectCode(page, code);
   await expect(getText(page, 'That code isn’t right')).toBeVisible();
   await enterCode(page, code);
 

@@ -7,7 +7,6 @@ import { createManagerAction } from '../../functions/managers/createManager.js';
 import { linkPayoutAccountAction } from '../../functions/wallet/linkPayoutAccount.js';
 
 // `linkPayoutAccount` passes through every check of the callable wrapper.
-const CALLABLE_URL = `${getFunctionsUrl()}/linkPayoutAccount`;
 const INPUT = {
   providerCode: PLATFORM_CONFIG.payoutProviders[0].code,
   accountNumber: '0123454417',
@@ -25,20 +24,24 @@ afterAll(() => firestore.terminate());
 /** The emulators use unsigned ID tokens, so a test can choose the time of the sign-in. */
 function createIdToken({ sessionAgeSeconds = 0 } = {}) {
   const claims = { sub: managerId, auth_time: Math.floor(Date.now() / 1000) - sessionAgeSeconds };
-  const encode = (part) => Buffer.from(JSON.stringify(part)).toString('base64url');
-  return `${encode({ alg: 'none', typ: 'JWT' })}.${encode(claims)}.`;
+  const encodePart = (part) => Buffer.from(JSON.stringify(part)).toString('base64url');
+  return `${encodePart({ alg: 'none', typ: 'JWT' })}.${encodePart(claims)}.`;
 }
 
-async function linkAccount(idToken, overrides) {
-  const response = await fetch(CALLABLE_URL, {
+async function callFunction(name, idToken, input) {
+  const response = await fetch(`${getFunctionsUrl()}/${name}`, {
     method: 'POST',
     headers: {
       'content-type': 'application/json',
       ...(idToken && { authorization: `Bearer ${idToken}` }),
     },
-    body: JSON.stringify({ data: { ...INPUT, idempotencyKey: randomUUID(), ...overrides } }),
+    body: JSON.stringify({ data: { ...input, idempotencyKey: randomUUID() } }),
   });
   return response.json();
+}
+
+function linkAccount(idToken, overrides) {
+  return callFunction('linkPayoutAccount', idToken, { ...INPUT, ...overrides });
 }
 
 async function readPayoutAccount() {
@@ -75,6 +78,15 @@ test('refuses a sign-in older than 10 minutes and changes nothing', async () => 
 
   expect(error.details.reason).toBe('recent_sign_in_required');
   expect(await readPayoutAccount()).toBeNull();
+});
+
+test('requestAccountDeletion also refuses a sign-in older than 10 minutes', async () => {
+  const idToken = createIdToken({ sessionAgeSeconds: 601 });
+
+  const { error } = await callFunction('requestAccountDeletion', idToken);
+
+  expect(error.details.reason).toBe('recent_sign_in_required');
+  expect(await readRecord('managers', managerId)).toMatchObject({ status: 'pending_bond' });
 });
 
 test('names the invalid field', async () => {

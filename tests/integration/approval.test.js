@@ -2,6 +2,7 @@ import { addDays, startOfSecond } from 'date-fns';
 import { callAction, listRecords, readRecord } from '../../dev/server.js';
 import { approveRequestAction } from '../../functions/requests/approveRequest.js';
 import { declineRequestAction } from '../../functions/requests/declineRequest.js';
+import { listOutboxEvents } from './support/database.js';
 import { configurePlatform, createFundedManager } from './support/managers.js';
 import { createActiveMember, createPendingRequest } from './support/members.js';
 
@@ -21,11 +22,6 @@ function approveRequest(requestId, now) {
 
 function declineRequest(requestId, reason = REASON) {
   return callAction(declineRequestAction, managerId, { requestId, reason });
-}
-
-async function listOutboxEvents() {
-  const entries = await listRecords('outbox', managerId);
-  return entries.map(({ body }) => JSON.parse(body));
 }
 
 test('an approval creates an active member and uses their limit of the capacity', async () => {
@@ -59,10 +55,10 @@ test('an approval starts an active period at the whole second', async () => {
   ]);
 });
 
-test('an approval tells the platform the decision and that the member is vouched', async () => {
+test('an approval enqueues request.decided and member.updated', async () => {
   const { memberId, applicantId } = await createActiveMember(managerId);
 
-  const events = await listOutboxEvents();
+  const events = await listOutboxEvents(managerId);
 
   expect(Object.fromEntries(events.map(({ type, data }) => [type, data]))).toMatchObject({
     'request.decided': { applicantId, status: 'approved', reason: null },
@@ -110,7 +106,7 @@ test('two approvals that race for the last capacity admit one member', async () 
   expect(await readRecord('bonds', managerId)).toMatchObject({ usedCapacity: 10_000_000 });
 });
 
-test('a decline stores the reason and sends it to the platform', async () => {
+test('a decline stores the reason and enqueues it for the platform', async () => {
   const { requestId } = await createPendingRequest(managerId);
 
   await declineRequest(requestId);
@@ -119,7 +115,7 @@ test('a decline stores the reason and sends it to the platform', async () => {
     status: 'declined',
     declineReason: REASON,
   });
-  expect(await listOutboxEvents()).toMatchObject([
+  expect(await listOutboxEvents(managerId)).toMatchObject([
     { type: 'request.decided', data: { requestId, status: 'declined', reason: REASON } },
   ]);
 });

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes } from 'date-fns';
 import { callAction, listRecords, readRecord, sendEvent } from '../../dev/server.js';
 import { startBondCheckoutAction } from '../../functions/bonds/startBondCheckout.js';
 import { auth } from '../../functions/lib/firebase.js';
 import { reconcilePayments } from '../../functions/payments/reconcilePayments.js';
 import { configurePlatform, createUnfundedManager, startTopUp } from './support/managers.js';
-import { sendPaymentResult } from './support/money.js';
+import { reconcileAllPayments, sendPaymentResult } from './support/money.js';
 import { useSimulator } from './support/simulator.js';
 
 const AMOUNT = 5_000_000;
@@ -19,7 +18,6 @@ beforeEach(async () => {
 });
 
 const readBond = () => readRecord('bonds', managerId);
-const reconcileLater = () => reconcilePayments({ now: addMinutes(new Date(), 10) });
 
 function startCheckout(overrides) {
   return callAction(startBondCheckoutAction, managerId, { amount: AMOUNT, ...overrides });
@@ -135,7 +133,7 @@ test('reconciliation credits a top-up whose webhook was lost', async () => {
   simulator.payments.setControls(managerId, { isWebhookLost: true });
   await simulator.payments.completePayment((await startCheckout()).transactionId);
 
-  await reconcileLater();
+  await reconcileAllPayments();
 
   expect(await readBond()).toMatchObject({ amount: AMOUNT, status: 'active' });
 });
@@ -143,7 +141,7 @@ test('reconciliation credits a top-up whose webhook was lost', async () => {
 test('reconciliation leaves an open checkout pending', async () => {
   const { transactionId } = await startCheckout();
 
-  await reconcileLater();
+  await reconcileAllPayments();
 
   expect(await readRecord('walletTxns', transactionId)).toMatchObject({ status: 'pending' });
 });
@@ -151,7 +149,7 @@ test('reconciliation leaves an open checkout pending', async () => {
 test('reconciliation fails a top-up that the platform never received', async () => {
   const transactionId = await startTopUp(managerId, AMOUNT);
 
-  await reconcileLater();
+  await reconcileAllPayments();
 
   expect(await readRecord('walletTxns', transactionId)).toMatchObject({
     status: 'failed',

@@ -63,7 +63,7 @@ describe('a change of capacityPerUnit', () => {
     expect(await readManagerStatus()).toBe('active');
   });
 
-  test('restricts a manager who no longer fits, once', async () => {
+  test('restricts a manager once when used capacity exceeds capacity', async () => {
     await sendEvent('config.updated', { capacityPerUnit: 10 });
     await sendEvent('config.updated', { capacityPerUnit: 5 });
 

@@ -1,4 +1,4 @@
-import { callAction, listRecords, readRecord, sendEvent } from '../../dev/server.js';
+import { callAction, readRecord, sendEvent } from '../../dev/server.js';
 import { auditLedger } from '../../functions/audit/auditLedger.js';
 import {
   cancelBondReleaseAction,
@@ -6,6 +6,7 @@ import {
 } from '../../functions/bonds/releaseBond.js';
 import { collections } from '../../functions/lib/collections.js';
 import { suspendMemberAction } from '../../functions/members/changeMemberStatus.js';
+import { listOutboxEvents } from './support/database.js';
 import {
   configurePlatform,
   createFundedManager,
@@ -44,11 +45,10 @@ async function createSuspendedMemberTask() {
   return sender;
 }
 
-test('a release request is sent to the platform with its amount', async () => {
+test('a release request is enqueued for the platform with its amount', async () => {
   await requestRelease();
 
-  const events = (await listRecords('outbox', managerId)).map(({ body }) => JSON.parse(body));
-  expect(events).toMatchObject([
+  expect(await listOutboxEvents(managerId)).toMatchObject([
     { type: 'bond.release_requested', data: { amount: BOND_AMOUNT, currency: 'NGN' } },
   ]);
 });

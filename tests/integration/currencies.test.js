@@ -17,18 +17,22 @@ test.each([
 ])(
   'in $currency, a bond and a task of 7,500 and a payout of $typedPayout leave $balance',
   async ({ currency, bond, typedPayout, payout, balance }) => {
-    const parse = (text) => parseAmount(text, { currency, language: 'en' }).amount;
-    await configurePlatform({ currency, minimumBond: parse('5,000'), minimumPayout: parse('1') });
+    const parseText = (text) => parseAmount(text, { currency, language: 'en' }).amount;
+    await configurePlatform({
+      currency,
+      minimumBond: parseText('5,000'),
+      minimumPayout: parseText('1'),
+    });
     const managerId = await createUnfundedManager();
 
     const checkout = await callAction(startBondCheckoutAction, managerId, {
-      amount: parse('7,500'),
+      amount: parseText('7,500'),
     });
     await simulator.payments.completePayment(checkout.transactionId);
     const { applicantId } = await createActiveMember(managerId);
-    await creditEarning(applicantId, parse('7,500'));
+    await creditEarning(applicantId, parseText('7,500'));
     await linkBankAccount(managerId);
-    const withdrawalId = await requestWithdrawal(managerId, parse(typedPayout));
+    const withdrawalId = await requestWithdrawal(managerId, parseText(typedPayout));
     await simulator.payments.completePayment(withdrawalId);
 
     expect(simulator.payments.listPayments({ managerId })).toMatchObject([

@@ -32,9 +32,9 @@ afterEach(async () => {
 });
 
 const readWallet = () => readRecord('wallets', managerId);
-const readStatus = async ({ taskId }) => (await readRecord('earnings', taskId)).status;
+const readEarningStatus = async ({ taskId }) => (await readRecord('earnings', taskId)).status;
 
-async function payOut(amount) {
+async function completePayout(amount) {
   await linkBankAccount(managerId);
   await sendPaymentResult(await requestWithdrawal(managerId, amount), 'succeeded');
 }
@@ -56,7 +56,7 @@ test('an entry of 5% is pending for 72 hours and is then credited once', async (
 test('an entry of amount 0 is credited without a transaction', async () => {
   const task = await creditEarning(applicantId, 19);
 
-  expect(await readStatus(task)).toBe('available');
+  expect(await readEarningStatus(task)).toBe('available');
   expect(await listWalletTxns(managerId, 'earning_credit')).toEqual([]);
 });
 
@@ -66,7 +66,7 @@ test('a dispute of a pending entry reverses it without a transaction', async () 
 
   await task.sendVersion(2, 'rejected');
 
-  expect(await readStatus(task)).toBe('reversed');
+  expect(await readEarningStatus(task)).toBe('reversed');
   expect(await listWalletTxns(managerId, 'reversal')).toEqual([]);
 });
 
@@ -81,26 +81,26 @@ test('a dispute of a credited entry records a reversal', async () => {
   ]);
 });
 
-test('a dispute of a withdrawn entry leaves a debt that a later earning fills', async () => {
+test('a dispute of a withdrawn entry leaves a negative balance that a later earning offsets', async () => {
   const disputedTask = await creditEarning(applicantId, TASK_VALUE);
-  await payOut(100_000);
+  await completePayout(100_000);
 
   await disputedTask.sendVersion(2, 'rejected');
   expect(await readWallet()).toMatchObject({ availableBalance: -100_000 });
   const laterTask = await creditEarning(applicantId, TASK_VALUE);
 
   expect(await readWallet()).toMatchObject({ availableBalance: 0 });
-  expect(await readStatus(laterTask)).toBe('withdrawn');
+  expect(await readEarningStatus(laterTask)).toBe('withdrawn');
 });
 
 test('a payout marks only the oldest entries that it covers in full', async () => {
   const olderTask = await creditEarning(applicantId, TASK_VALUE);
   const newerTask = await creditEarning(applicantId, TASK_VALUE);
 
-  await payOut(199_999);
+  await completePayout(199_999);
 
-  expect(await readStatus(olderTask)).toBe('withdrawn');
-  expect(await readStatus(newerTask)).toBe('available');
+  expect(await readEarningStatus(olderTask)).toBe('withdrawn');
+  expect(await readEarningStatus(newerTask)).toBe('available');
 });
 
 test.each([
@@ -133,7 +133,7 @@ test('a rejection that arrives before its verification gives a reversed entry', 
   await task.sendVersion(1, 'verified');
   await matureAllEarnings();
 
-  expect(await readStatus(task)).toBe('reversed');
+  expect(await readEarningStatus(task)).toBe('reversed');
   expect(await readWallet()).toMatchObject({ availableBalance: 0, pendingBalance: 0 });
 });
 

@@ -17,7 +17,7 @@ import { declineRequestAction } from '../../functions/requests/declineRequest.js
 import { publishReliability } from '../../functions/tasks/publishReliability.js';
 import { linkPayoutAccountAction } from '../../functions/wallet/linkPayoutAccount.js';
 import { requestWithdrawalAction } from '../../functions/wallet/requestWithdrawal.js';
-import { dumpDatabase } from './support/database.js';
+import { dumpDatabase, listOutboxEvents } from './support/database.js';
 import { configurePlatform, createFundedManager, startTopUp } from './support/managers.js';
 import {
   createActiveMember,
@@ -67,7 +67,7 @@ let personalValues;
 let dumpBeforeErasure;
 let walletTxnsBeforeErasure;
 
-function call(action, input) {
+function callAsManager(action, input) {
   return callAction(action, managerId, input);
 }
 
@@ -77,13 +77,13 @@ async function createMemberHistory() {
   taskId = await createVerifiedTask(applicantId, { title });
   await publishReliability({ now: new Date() });
   await sendEvent('bond.penalized', { managerId, applicantId, amount: 1000, reason });
-  await call(suspendMemberAction, { memberId, reason });
+  await callAsManager(suspendMemberAction, { memberId, reason });
 
   const { requestId } = await createPendingRequest(managerId, DECLINED_APPLICANT);
-  await call(declineRequestAction, { requestId, reason });
+  await callAsManager(declineRequestAction, { requestId, reason });
 
   const removedMember = await createActiveMember(managerId, { legalName: formerName });
-  await call(removeMemberAction, { memberId: removedMember.memberId, reason });
+  await callAsManager(removeMemberAction, { memberId: removedMember.memberId, reason });
   transferredMember = await createActiveMember(otherManagerId, {
     applicantId: removedMember.applicantId,
   });
@@ -95,22 +95,24 @@ async function createAccountData() {
   await collections.managers.doc(managerId).update({ displayName: TEXTS.displayName });
   await collections.devices.doc(`${managerId}_phone`).set({ managerId, name: TEXTS.deviceName });
   await pushDeliveries.add({ managerId, tickets: [{ pushToken: TEXTS.pushToken }] });
-  await call(linkPayoutAccountAction, {
+  await callAsManager(linkPayoutAccountAction, {
     providerCode: 'harbour-bank',
     accountNumber: '0123456789',
   });
 
   const [from, to] = [-1, 1].map((days) => format(addDays(new Date(), days), 'yyyy-MM-dd'));
-  const { reportId } = await call(createReportAction, { type: 'earnings', from, to });
+  const { reportId } = await callAsManager(createReportAction, { type: 'earnings', from, to });
   await buildReport(reportId, new Date());
 }
 
 async function withdrawAllMoney() {
   await matureEarnings({ now: addDays(new Date(), 4) });
-  await call(requestBondReleaseAction);
+  await callAsManager(requestBondReleaseAction);
   await sendEvent('bond.release_approved', { managerId });
   const { availableBalance } = await readRecord('wallets', managerId);
-  const { transactionId } = await call(requestWithdrawalAction, { amount: availableBalance });
+  const { transactionId } = await callAsManager(requestWithdrawalAction, {
+    amount: availableBalance,
+  });
   await simulator.payments.completePayment(transactionId, 'succeeded');
 }
 
@@ -134,7 +136,7 @@ beforeAll(async () => {
   await createMemberHistory();
   await createAccountData();
   await withdrawAllMoney();
-  await call(requestAccountDeletionAction);
+  await callAsManager(requestAccountDeletionAction);
 
   personalValues = await listPersonalValues();
   dumpBeforeErasure = await dumpDatabase();
@@ -174,10 +176,8 @@ test('money records keep their amounts', async () => {
   expect(await listRecords('earnings', managerId)).toMatchObject([{ amount: 500 }]);
 });
 
-test('the platform is told of the deletion', async () => {
-  const entries = await listRecords('outbox', managerId);
-
-  expect(entries.map(({ body }) => JSON.parse(body))).toMatchObject([
+test('the erasure enqueues manager.deleted', async () => {
+  expect(await listOutboxEvents(managerId)).toMatchObject([
     { type: 'manager.deleted', data: { managerId } },
   ]);
 });

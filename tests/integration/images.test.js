@@ -56,7 +56,7 @@ test('a link streams the image, which is not to be cached or sniffed', async () 
   });
 });
 
-test('a decision ends issued links and prevents new ones', async () => {
+test('a decision invalidates issued links and prevents new ones', async () => {
   const { requestId, idImageUrl } = await createKycLinks();
 
   await callAction(approveRequestAction, managerId, { requestId });

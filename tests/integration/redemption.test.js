@@ -78,7 +78,7 @@ test.each([
   ['dob', '2999-01-01'],
   ['dob', '0001-01-01'],
   ['phone', '0803'],
-])('refuses %s=%s, names the field and uses nothing', async (field, value) => {
+])('refuses %s=%s, names the field and keeps uses=0', async (field, value) => {
   const reply = await redeemCode(code, { [field]: value });
 
   expect(reply).toMatchObject({ status: 400, body: { field: `data.${field}` } });
@@ -92,7 +92,7 @@ describe('the single-cluster rule', () => {
     otherManagerId = await createFundedManager();
   });
 
-  test('refuses an applicant with a pending request, and uses nothing', async () => {
+  test('refuses an applicant with a pending request, and keeps uses=0', async () => {
     const { applicantId } = await createPendingRequest(otherManagerId);
 
     const reply = await redeemCode(code, { applicantId });

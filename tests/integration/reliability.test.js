@@ -1,9 +1,9 @@
 import { EMPTY_FIGURES } from '@vouchline/domain/taskFigures';
 import { addDays } from 'date-fns';
-import { listRecords } from '../../dev/server.js';
 import { collections } from '../../functions/lib/collections.js';
 import { firestore } from '../../functions/lib/firebase.js';
 import { publishReliability } from '../../functions/tasks/publishReliability.js';
+import { listOutboxEvents } from './support/database.js';
 import { configurePlatform, createFundedManager } from './support/managers.js';
 import { createActiveMember } from './support/members.js';
 import { createVerifiedTask, updateTask } from './support/tasks.js';
@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 async function listPublishedScores() {
-  const events = (await listRecords('outbox', managerId)).map(({ body }) => JSON.parse(body));
+  const events = await listOutboxEvents(managerId);
   return events
     .filter(({ type }) => type === 'cluster.updated')
     .map(({ data }) => data)

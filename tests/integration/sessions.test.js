@@ -42,7 +42,7 @@ test('the signed-in user confirms their email and keeps their password and sessi
   await expect(assertValidSession(session)).resolves.toBeUndefined();
 });
 
-test('anyone else who confirms the email resets its credentials and sessions', async () => {
+test('another user who confirms the email resets its credentials and sessions', async () => {
   const account = await createPasswordAccount({ phoneNumber: '+2348030000150' });
 
   const uid = await verifyCode(account.verification, { session: buildSession('otherUser') });
@@ -54,7 +54,7 @@ test('anyone else who confirms the email resets its credentials and sessions', a
   await expect(assertValidSession(buildSession(uid))).resolves.toBeUndefined();
 });
 
-test('anyone else who confirms the email does not inherit its payout account', async () => {
+test('another user who confirms the email does not inherit its payout account', async () => {
   const { uid, verification } = await createPasswordAccount();
   await callAction(createManagerAction, uid);
   await linkBankAccount(uid);

@@ -124,10 +124,10 @@ test('sends at most five codes to one address in 10 minutes', async () => {
 test('limits calls by the rightmost X-Forwarded-For entry', async () => {
   const ipRateLimit = { maxCount: 1, windowSeconds: 10 ** 9 };
   const callable = createPublicCallable({ ...requestCodeAction, ipRateLimit });
-  const callFrom = (forwardedFor) =>
+  const callFromAddress = (forwardedFor) =>
     callable.run({ data: recipient, rawRequest: { headers: { 'x-forwarded-for': forwardedFor } } });
-  await callFrom('192.0.2.1, 203.0.113.1');
+  await callFromAddress('192.0.2.1, 203.0.113.1');
 
-  await expectRejection(callFrom('192.0.2.2, 203.0.113.1'), 'rate_limited');
-  await expect(callFrom('192.0.2.1, 203.0.113.2')).resolves.toEqual({});
+  await expectRejection(callFromAddress('192.0.2.2, 203.0.113.1'), 'rate_limited');
+  await expect(callFromAddress('192.0.2.1, 203.0.113.2')).resolves.toEqual({});
 });

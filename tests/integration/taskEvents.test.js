@@ -26,7 +26,9 @@ function changeStatus(action, now) {
 }
 
 async function listEarnedAmounts(scope) {
-  const totals = (await listRecords('periodTotals', managerId)).filter((t) => t.scope === scope);
+  const totals = (await listRecords('periodTotals', managerId)).filter(
+    (total) => total.scope === scope,
+  );
   return Object.fromEntries(
     totals.map((total) => [`${total.period} ${total.startDate}`, total.earnedAmount]),
   );
@@ -83,7 +85,7 @@ test('a dispute removes the earning from its period and is logged once', async (
 test.each([
   ['suspension', suspendMemberAction],
   ['removal', removeMemberAction],
-])('after a %s a later assignment is refused and a task in flight finishes', async (_, action) => {
+])('after a %s a later assignment is refused and a live task still earns', async (_, action) => {
   const taskId = await updateTask(applicantId, { now: NOW });
   await changeStatus(action, addMinutes(NOW, 5));
   const now = addMinutes(NOW, 10);

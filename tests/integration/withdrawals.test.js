@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
-import { addMinutes } from 'date-fns';
 import { ACCOUNT_HOLDER_NAME } from '../../dev/platform-simulator/platformApi.js';
-import { callAction, readRecord } from '../../dev/server.js';
+import { callAction, listRecords, readRecord } from '../../dev/server.js';
 import { auditLedger } from '../../functions/audit/auditLedger.js';
-import { reconcilePayments } from '../../functions/payments/reconcilePayments.js';
 import { payoutTokens } from '../../functions/wallet/payoutTokens.js';
 import { requestWithdrawalAction } from '../../functions/wallet/requestWithdrawal.js';
 import { expectLog } from './support/logs.js';
@@ -12,6 +10,7 @@ import { configurePlatform, createFundedManager } from './support/managers.js';
 import {
   linkBankAccount,
   listWalletTxns,
+  reconcileAllPayments,
   releaseBond,
   requestWithdrawal,
   sendPaymentResult,
@@ -36,7 +35,6 @@ afterEach(async () => {
 
 const readWallet = () => readRecord('wallets', managerId);
 const listPayouts = () => simulator.payments.listPayments({ managerId, kind: 'payout' });
-const reconcileLater = () => reconcilePayments({ now: addMinutes(new Date(), 10) });
 
 function mockPlatformReply(body, status = 200) {
   jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(Response.json(body, { status }));
@@ -52,6 +50,15 @@ describe('payout account', () => {
       holderName: ACCOUNT_HOLDER_NAME,
       linkedAt: expect.any(Date),
     });
+  });
+
+  test('logs the link with the masked number', async () => {
+    expect(await listRecords('activityEvents', managerId)).toContainEqual(
+      expect.objectContaining({
+        type: 'payout_account_linked',
+        params: { maskedNumber: '•••• 6789' },
+      }),
+    );
   });
 
   test.each([
@@ -110,7 +117,7 @@ test('a payout that the platform refuses is failed at once', async () => {
 
   expect(await readRecord('walletTxns', transactionId)).toMatchObject({
     status: 'failed',
-    reason: 'payment_refused',
+    reason: 'payment_declined',
   });
 });
 
@@ -152,7 +159,7 @@ test('a payout whose reply is lost stays pending until reconciled, and is paid o
   await simulator.payments.completePayment(transactionId);
   expect(await readRecord('walletTxns', transactionId)).toMatchObject({ status: 'pending' });
 
-  await reconcileLater();
+  await reconcileAllPayments();
 
   expect(await readRecord('walletTxns', transactionId)).toMatchObject({ status: 'succeeded' });
   expect(listPayouts()).toHaveLength(1);
@@ -162,7 +169,7 @@ test('reconciliation submits a payout that the platform never received', async (
   const interruptedAction = { ...requestWithdrawalAction, afterCommit: null };
   const { transactionId } = await callAction(interruptedAction, managerId, { amount: 1_000_000 });
 
-  await reconcileLater();
+  await reconcileAllPayments();
 
   expect(listPayouts()).toMatchObject([{ transactionId, amount: 1_000_000 }]);
 });
@@ -181,7 +188,7 @@ test('reconciliation fails a payout that the platform has no record of and answe
   await payoutTokens.doc(managerId).update({ payoutToken: '' });
   await requestWithdrawal(managerId, 1_000_000);
 
-  await reconcileLater();
+  await reconcileAllPayments();
 
   expect(await readWallet()).toMatchObject({ availableBalance: BALANCE, pendingWithdrawal: null });
 });

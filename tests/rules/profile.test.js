@@ -14,6 +14,7 @@ const SERVER_FIELDS = {
   phone: null,
   email: 'lead@example.com',
   status: 'pending_bond',
+  statusBeforeDeletion: null,
   currency: 'NGN',
   timeZone: 'Africa/Lagos',
   erasureAt: null,

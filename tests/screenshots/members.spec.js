@@ -1,12 +1,11 @@
 import { addMember, createFundedManager } from '../../dev/seed/cluster.js';
-import { SUSPENDED_MEMBER_NAME, WEAK_MEMBER_NAME } from '../../dev/seed/demoPeople.js';
+import { SUSPENDED_MEMBER_NAME, UNRELIABLE_MEMBER_NAME } from '../../dev/seed/demoPeople.js';
 import { DEMO_LOGIN } from '../../dev/seed/logins.js';
 import { runTask } from '../../dev/seed/tasks.js';
 import { getButton, getText, test } from '../e2e/support/fixtures.js';
 import { openApp } from '../e2e/support/session.js';
 import { captureScreen } from './support/captureScreen.js';
-
-const LONG_NAME = 'Oluwadamilareoluwa Chukwuemeka Babatunde Adeyemi-Okonkwo Jnr';
+import { LONG_NAME } from './support/names.js';
 
 async function openMember(page, name) {
   await page.getByRole('searchbox').fill(name);
@@ -30,7 +29,7 @@ test('members of the demo cluster', async ({ page }) => {
   await page.getByRole('searchbox').fill('Zainab');
   await captureScreen(page, 'members-no-match');
 
-  await openMember(page, WEAK_MEMBER_NAME);
+  await openMember(page, UNRELIABLE_MEMBER_NAME);
   await captureScreen(page, 'members-detail');
   await getButton(page, /Out of 100/).click();
   await captureScreen(page, 'members-score');

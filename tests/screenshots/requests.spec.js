@@ -5,8 +5,7 @@ import { DEMO_LOGIN } from '../../dev/seed/logins.js';
 import { expect, getButton, getText, test } from '../e2e/support/fixtures.js';
 import { openApp } from '../e2e/support/session.js';
 import { captureScreen } from './support/captureScreen.js';
-
-const LONG_NAME = 'Oluwadamilareoluwa Chukwuemeka Babatunde Adeyemi-Okonkwo Jnr';
+import { LONG_NAME } from './support/names.js';
 
 test('requests of the demo cluster', async ({ page }) => {
   await openApp(page, DEMO_LOGIN, '/requests');

@@ -1,5 +1,11 @@
 import { getButton, getText, test } from '../e2e/support/fixtures.js';
-import { createPhoneNumber, enterCode, getField, requestCode } from '../e2e/support/signIn.js';
+import {
+  createPhoneNumber,
+  enterCode,
+  enterIncorrectCode,
+  getField,
+  requestCode,
+} from '../e2e/support/signIn.js';
 import { captureScreen } from './support/captureScreen.js';
 
 test('sign-in by code', async ({ page }) => {
@@ -17,7 +23,7 @@ test('sign-in by code', async ({ page }) => {
   await enterCode(page, code.slice(0, 4));
   await captureScreen(page, 'sign-in-code');
 
-  await enterCode(page, code === '000000' ? '111111' : '000000');
+  await enterIncorrectCode(page, code);
   await getText(page, 'That code isn’t right').waitFor();
   await captureScreen(page, 'sign-in-code-error');
 

@@ -4,7 +4,6 @@ import { getButton, getText, test } from '../e2e/support/fixtures.js';
 import { openApp } from '../e2e/support/session.js';
 import { captureScreen } from './support/captureScreen.js';
 
-const FIRESTORE_REQUESTS = (url) => url.port === String(PORTS.firestore);
 const TAB_NAMES = ['Live', 'Members', 'Requests', 'Wallet'];
 
 async function openHome(page) {
@@ -12,11 +11,15 @@ async function openHome(page) {
   await getText(page, 'First steps').waitFor();
 }
 
+function isFirestoreUrl(url) {
+  return url.port === String(PORTS.firestore);
+}
+
 function holdRequest() {}
 
 test('loading', async ({ page }) => {
   await openHome(page);
-  await page.route(FIRESTORE_REQUESTS, holdRequest);
+  await page.route(isFirestoreUrl, holdRequest);
 
   for (const name of TAB_NAMES) {
     await page.getByRole('tab', { name }).click();
@@ -26,7 +29,7 @@ test('loading', async ({ page }) => {
 
 test('unreachable server and offline without cached data', async ({ page, context }) => {
   await openHome(page);
-  await page.route(FIRESTORE_REQUESTS, (route) => route.abort());
+  await page.route(isFirestoreUrl, (route) => route.abort());
   await page.getByRole('tab', { name: 'Members' }).click();
   await getText(page, 'We couldn’t load this').waitFor();
   await captureScreen(page, 'state-error');

@@ -4,7 +4,7 @@ import { PLATFORM_CONFIG } from '../../dev/environment.js';
 const HOLD_MS = 72 * 60 * 60 * 1000;
 const LIVE_STATUSES = ['assigned', 'in_progress', 'proof_submitted'];
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+const sumNumbers = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 export function createModel() {
   return {
@@ -45,16 +45,18 @@ export function listActiveMembers(model) {
 export function getModelFigures(model) {
   const tasks = Object.values(model.tasks);
   const sumEarnings = (isCredited) =>
-    sum(tasks.map((task) => (task.isCredited === isCredited ? getEarning(task).amount : 0)));
+    sumNumbers(tasks.map((task) => (task.isCredited === isCredited ? getEarning(task).amount : 0)));
   const withdrawals = listWithdrawals(model).filter(({ status }) => status !== 'failed');
   return {
     managerStatus: model.managerStatus,
     bondAmount: model.bondAmount,
     isReleaseRequested: model.isReleaseRequested,
-    usedCapacity: sum(listActiveMembers(model).map(({ limit }) => limit)),
+    usedCapacity: sumNumbers(listActiveMembers(model).map(({ limit }) => limit)),
     pendingBalance: sumEarnings(false),
     availableBalance:
-      sumEarnings(true) + model.releasedAmount - sum(withdrawals.map(({ amount }) => amount)),
+      sumEarnings(true) +
+      model.releasedAmount -
+      sumNumbers(withdrawals.map(({ amount }) => amount)),
   };
 }
 

@@ -12,7 +12,7 @@ function createStep(kind, name, input = {}) {
 }
 
 /** Returns the steps of `plan(item)` for the chosen item, or none if `items` is empty. */
-function planFor(items, { index }, plan) {
+function planForItem(items, { index }, plan) {
   return items.length > 0 ? plan(items[index % items.length]) : [];
 }
 
@@ -35,7 +35,7 @@ function emitTaskVersion(context, task, choices) {
 
 function planStatusChange(name) {
   return ({ model }, choices) =>
-    planFor(Object.keys(model.members), choices, (memberId) => [
+    planForItem(Object.keys(model.members), choices, (memberId) => [
       createStep('action', name, { memberId, reason: REASON }),
     ]);
 }
@@ -58,7 +58,7 @@ export const PLANNERS = {
     const amount = getPercentage(2 * PLATFORM_CONFIG.minimumBond, choices);
     return [createStep('action', 'startBondCheckout', { amount })];
   },
-  withdraw({ model }, choices) {
+  requestWithdrawal({ model }, choices) {
     const { availableBalance } = getModelFigures(model);
     if (availableBalance === 0) return [];
     const amount = getPercentage(availableBalance, choices);
@@ -66,29 +66,29 @@ export const PLANNERS = {
   },
   completePayment(context, choices) {
     const payments = listPlatformPayments(context).filter(({ status }) => status === 'pending');
-    return planFor(payments, choices, async (payment) => {
+    return planForItem(payments, choices, async (payment) => {
       const result = choices.percent > 25 ? 'succeeded' : 'declined';
       await context.simulator.payments.completePayment(payment.transactionId, result);
       return emitEvent(context, 'payment.completed', toPaymentResult(payment), choices);
     });
   },
   reportFailedAttempt(context, choices) {
-    return planFor(listPlatformPayments(context).slice(-3), choices, (payment) => {
+    return planForItem(listPlatformPayments(context).slice(-3), choices, (payment) => {
       const result = { ...toPaymentResult(payment), status: 'failed' };
       return emitEvent(context, 'payment.completed', result, choices);
     });
   },
-  async approve({ model, managerId, now }, { index }) {
+  async approveRequest({ model, managerId, now }, { index }) {
     if (model.managerStatus === 'pending_bond') return [];
     const role = index % 2 === 0 ? 'agent' : 'rider';
     const request = await createPendingRequest(managerId, { role, now });
     return [createStep('action', 'approveRequest', request)];
   },
-  suspend: planStatusChange('suspendMember'),
-  reinstate: planStatusChange('reinstateMember'),
-  remove: planStatusChange('removeMember'),
+  suspendMember: planStatusChange('suspendMember'),
+  reinstateMember: planStatusChange('reinstateMember'),
+  removeMember: planStatusChange('removeMember'),
   createTask(context, choices) {
-    return planFor(listActiveMembers(context.model), choices, ({ applicantId }) => {
+    return planForItem(listActiveMembers(context.model), choices, ({ applicantId }) => {
       const assignedAt = subSeconds(context.now, 1);
       const task = { taskId: randomUUID(), version: 0, title: 'Delivery', value: choices.value };
       context.tasks.push(Object.assign(task, { applicantId, assignedAt }));
@@ -96,12 +96,12 @@ export const PLANNERS = {
     });
   },
   updateTask(context, choices) {
-    return planFor(context.tasks.slice(-6), choices, (task) => {
+    return planForItem(context.tasks.slice(-6), choices, (task) => {
       if (choices.percent < 30) task.value = choices.value;
       return emitTaskVersion(context, task, choices);
     });
   },
-  penalize(context, choices) {
+  penalizeBond(context, choices) {
     const amount = getPercentage(context.model.bondAmount, choices);
     const penalty = { managerId: context.managerId, amount, reason: REASON };
     return emitEvent(context, 'bond.penalized', penalty, choices);
@@ -125,13 +125,13 @@ export const PLANNERS = {
     return emitEvent(context, 'bond.release_approved', { managerId: context.managerId }, choices);
   },
   deliverDelayedEvent({ delayedSteps, sentSteps }, choices) {
-    return planFor(delayedSteps, choices, (step) => {
+    return planForItem(delayedSteps, choices, (step) => {
       sentSteps.push(...delayedSteps.splice(delayedSteps.indexOf(step), 1));
       return [step];
     });
   },
   repeatStep({ sentSteps }, choices) {
-    return planFor(sentSteps, choices, (step) => {
+    return planForItem(sentSteps, choices, (step) => {
       // These events carry their own identity, so the platform may resend them under a new id.
       const hasIdentity = ['payment.completed', 'task.updated'].includes(step.name);
       return [hasIdentity && choices.percent > 50 ? { ...step, key: randomUUID() } : step];

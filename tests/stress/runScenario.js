@@ -18,7 +18,7 @@ function createFixedBatch(name) {
   return { operations: [operation], copyCount: 1, isConcurrent: false, isReplyLost: false };
 }
 
-const OPENING_BATCHES = ['startTopUp', 'completePayment', 'approve'].map(createFixedBatch);
+const OPENING_BATCHES = ['startTopUp', 'completePayment', 'approveRequest'].map(createFixedBatch);
 const CLOSING_BATCHES = ['reconcilePayments', 'matureEarnings'].map(createFixedBatch);
 
 async function runSteps(context, steps, isReplyLost) {

@@ -1,17 +1,11 @@
 // Runs in a process of its own, with its own project, because the scheduled jobs are global.
-import { startSimulator } from '../../dev/platform-simulator/startSimulator.js';
-import { sendEvent } from '../../dev/server.js';
 import { configurePlatform } from '../integration/support/managers.js';
+import { startTestSimulator } from '../integration/support/simulator.js';
 import { runScenario } from './runScenario.js';
 
 const SCENARIO_SIZE = { batchCount: 150, concurrentPercent: 10 };
 
-const simulator = await startSimulator({
-  port: Number(new URL(process.env.PLATFORM_BASE_URL).port),
-  apiToken: process.env.PLATFORM_API_TOKEN,
-  webhookSecret: process.env.PLATFORM_WEBHOOK_SECRET,
-  sendEvent,
-});
+const simulator = await startTestSimulator();
 
 async function clearProject() {
   const projectId = process.env.GCLOUD_PROJECT;

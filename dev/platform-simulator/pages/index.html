@@ -155,6 +155,7 @@
                 <option value="73">73 hours on: earnings mature</option>
                 <option value="360">15 days on: requests expire</option>
                 <option value="744">31 days on: deletions run</option>
+                <option value="2184">91 days on: declined IDs are erased</option>
               </select>
             </label>
             <button>Run jobs</button>

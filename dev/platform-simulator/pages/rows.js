@@ -5,7 +5,12 @@ const TASK_ACTION_LABELS = {
   proof_submitted: 'Submit proof',
   verified: 'Verify',
   rejected: 'Reject',
-  cancelled: 'Cancel',
+  cancelled: 'Customer cancels',
+};
+const MEMBER_CANCELLATION = {
+  status: 'cancelled',
+  cancelledBy: 'member',
+  reason: 'Could not get there in time.',
 };
 
 function formatTime(isoTime) {
@@ -42,6 +47,10 @@ export function buildTaskRow({ id: taskId, title, memberName, valueText, status,
     command: 'moveTask',
     input: { taskId, status: nextStatus, ...(nextStatus === 'verified' && { rating: 5 }) },
   }));
+  if (nextStatuses.includes('cancelled')) {
+    const input = { taskId, ...MEMBER_CANCELLATION };
+    actions.push({ label: 'Member cancels', command: 'moveTask', input });
+  }
   return { title, detail: `${memberName} · ${valueText} · ${formatStatus(status)}`, actions };
 }
 

@@ -23,6 +23,10 @@ export function enterCode(page, code) {
   return getField(page, '6-digit code').fill(code);
 }
 
+export function enterIncorrectCode(page, correctCode) {
+  return enterCode(page, correctCode === '000000' ? '111111' : '000000');
+}
+
 /** Signs in from the sign-in screen, and opens the app first if needed. `phone` is in E.164. */
 export async function signInByPhone(page, phone) {
   if (page.url() === 'about:blank') await page.goto('/');

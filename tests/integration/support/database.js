@@ -1,3 +1,4 @@
+import { listRecords } from '../../../dev/server.js';
 import { firestore } from '../../../functions/lib/firebase.js';
 
 async function listDocuments(collection) {
@@ -15,4 +16,9 @@ export async function dumpDatabase() {
     .flat()
     .map((document) => JSON.stringify(document))
     .join('\n');
+}
+
+/** Returns the manager's undelivered platform events, `{ type, timestamp, data }`. */
+export async function listOutboxEvents(managerId) {
+  return (await listRecords('outbox', managerId)).map(({ body }) => JSON.parse(body));
 }

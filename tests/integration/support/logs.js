@@ -2,11 +2,11 @@
 const expectations = [];
 
 for (const methodName of ['warn', 'error']) {
-  const print = console[methodName];
+  const printLog = console[methodName];
   console[methodName] = (...args) => {
     const expectation = expectations.find(({ pattern }) => pattern.test(args[0]));
     if (expectation) expectation.isLogged = true;
-    else print(...args);
+    else printLog(...args);
   };
 }
 

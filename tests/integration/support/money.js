@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { addHours } from 'date-fns';
+import { addHours, addMinutes } from 'date-fns';
 import { callAction, listRecords, readRecord, sendEvent } from '../../../dev/server.js';
 import { requestBondReleaseAction } from '../../../functions/bonds/releaseBond.js';
 import { matureEarnings } from '../../../functions/earnings/matureEarnings.js';
+import { reconcilePayments } from '../../../functions/payments/reconcilePayments.js';
 import { linkPayoutAccountAction } from '../../../functions/wallet/linkPayoutAccount.js';
 import { requestWithdrawalAction } from '../../../functions/wallet/requestWithdrawal.js';
 import { updateTask } from './tasks.js';
@@ -42,6 +43,10 @@ export function createTaskSender(applicantId, value) {
     return updateTask(applicantId, { ...task, version, status, updatedAt, ...overrides });
   }
   return { taskId: task.taskId, sendVersion };
+}
+
+export function reconcileAllPayments() {
+  return reconcilePayments({ now: addMinutes(new Date(), 10) });
 }
 
 export function matureAllEarnings() {

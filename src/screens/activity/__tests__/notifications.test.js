@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Switch } from 'react-native';
 import { MANAGER_ID } from '../../../../tests/screens/account';
+import { pressControl } from '../../../../tests/screens/controls';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { Button } from '../../../components/Button';
 import { usePushNotifications } from '../../../hooks/usePushNotifications';
@@ -25,10 +26,6 @@ function PushHost() {
 function SignOutHost() {
   useSignOutCleanup();
   return <Button label="Sign out" onPress={useSignOut()} />;
-}
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 /** Calls the listener that was last passed to `observerMock`. */
@@ -56,7 +53,7 @@ describe('permission prompt', () => {
     const { services } = await renderUndetermined({ pendingRequestCount: 1 });
     expect(getSavedToken(services)).toBeNull();
 
-    await pressButton('Turn on notifications');
+    await pressControl('Turn on notifications');
 
     expect(getSavedToken(services)).toBe('ExponentPushToken[first]');
   });
@@ -64,7 +61,7 @@ describe('permission prompt', () => {
   test('is dismissed without a permission request', async () => {
     const { services } = await renderUndetermined({ activeRiderCount: 1 });
 
-    await pressButton('Not now');
+    await pressControl('Not now');
 
     expect(screen.queryByText('Turn on notifications')).toBeNull();
     expect(services.push.requestPermission).not.toHaveBeenCalled();
@@ -142,7 +139,7 @@ describe('sign-out', () => {
   test('ends the session at once while offline', async () => {
     const { services } = await renderScreen(SignOutHost, { isOnline: false });
 
-    await pressButton('Sign out');
+    await pressControl('Sign out');
 
     expect(services.auth.signOut).toHaveBeenCalled();
   });
@@ -177,7 +174,7 @@ describe('notification settings', () => {
     usePushStore.setState({ permission: 'denied' });
     const { services } = await renderScreen(NotificationSettingsScreen);
 
-    await pressButton('Open phone settings');
+    await pressControl('Open phone settings');
 
     expect(services.push.openSystemSettings).toHaveBeenCalled();
   });
@@ -221,8 +218,8 @@ describe('devices', () => {
   test('revokes every session and then ends this one', async () => {
     const { services } = await renderScreen(DevicesScreen, { callables: { revokeSessions() {} } });
 
-    await pressButton('Sign out everywhere');
-    await pressButton('Sign out all devices');
+    await pressControl('Sign out everywhere');
+    await pressControl('Sign out all devices');
 
     expect(services.callFunction).toHaveBeenCalledWith('revokeSessions', expect.anything());
     expect(services.auth.signOut).toHaveBeenCalled();

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { enterText, pressControl } from '../../../../tests/screens/controls';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { refuseWith } from '../../../../tests/screens/services';
 import { i18n } from '../../../i18n';
@@ -36,13 +37,8 @@ function renderBondSetup(options) {
   return renderCheckout(BondSetupScreen, { bond: { status: 'unfunded', amount: 0 }, ...options });
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-function typeAmount(text) {
-  const field = screen.getByLabelText(/^(Bond amount|Top-up amount|Montant de la .*)$/);
-  return act(async () => fireEvent.changeText(field, text));
+function enterAmount(text) {
+  return enterText(/^(Bond amount|Top-up amount|Montant de la .*)$/, text);
 }
 
 function saveTopUp(services, fields) {
@@ -63,8 +59,8 @@ test.each([
 ])('submits "%s" in %s and %s as %d minor units', async (text, currency, language, amount) => {
   const { services } = await renderCheckout(TopUpScreen, { manager: { currency }, language });
 
-  await typeAmount(text);
-  await pressButton(/^Pay/);
+  await enterAmount(text);
+  await pressControl(/^Pay/);
 
   expect(services.callFunction).toHaveBeenCalledWith(
     'startBondCheckout',
@@ -84,8 +80,8 @@ test.each([
 ])('refuses "%s" with a message that names the cause', async (text, expectedMessage) => {
   const { services } = await renderBondSetup();
 
-  await typeAmount(text);
-  await pressButton('Pay');
+  await enterAmount(text);
+  await pressControl('Pay');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(services.callFunction).not.toHaveBeenCalled();
@@ -94,8 +90,8 @@ test.each([
 test('refuses decimals in a currency that has none', async () => {
   await renderCheckout(TopUpScreen, { manager: { currency: 'XOF' } });
 
-  await typeAmount('7.5');
-  await pressButton('Pay');
+  await enterAmount('7.5');
+  await pressControl('Pay');
 
   expect(screen.getByText(/This currency has no decimals/)).toBeOnTheScreen();
 });
@@ -119,7 +115,7 @@ test.each([
   async (text, expectedText) => {
     await renderBondSetup();
 
-    await typeAmount(text);
+    await enterAmount(text);
 
     expect(screen.getByLabelText('Bond amount')).toHaveDisplayValue(expectedText);
   },
@@ -128,7 +124,7 @@ test.each([
 test('previews the capacity of the typed amount', async () => {
   await renderBondSetup();
 
-  await typeAmount('150000');
+  await enterAmount('150000');
 
   expect(screen.getByText('₦450,000')).toBeOnTheScreen();
   expect(screen.getByText('Each with a ₦30,000 limit')).toBeOnTheScreen();
@@ -150,7 +146,7 @@ test('disables a top-up while a release is requested', async () => {
 test('treats a closed payment page as unconfirmed after the grace period', async () => {
   jest.useFakeTimers();
   const { services } = await renderBondSetup();
-  await pressButton('Pay ₦50,000');
+  await pressControl('Pay ₦50,000');
   await saveTopUp(services);
   expect(screen.getByText('Waiting for your payment')).toBeOnTheScreen();
 
@@ -162,7 +158,7 @@ test('treats a closed payment page as unconfirmed after the grace period', async
 test('reopens a payment that is still pending after a restart', async () => {
   const { services } = await renderBondSetup({ collections: { walletTxns: [PENDING_TOP_UP] } });
 
-  await pressButton('Open payment page');
+  await pressControl('Open payment page');
 
   expect(services.checkout.openPage).toHaveBeenCalledWith(CHECKOUT.checkoutUrl);
   expect(services.callFunction).not.toHaveBeenCalled();
@@ -171,7 +167,7 @@ test('reopens a payment that is still pending after a restart', async () => {
 test('warns of the open payment while its amount is being changed', async () => {
   await renderBondSetup({ collections: { walletTxns: [PENDING_TOP_UP] } });
 
-  await pressButton('Change amount');
+  await pressControl('Change amount');
 
   expect(screen.getByText('Your payment of ₦50,000 is still open')).toBeOnTheScreen();
 });
@@ -193,11 +189,11 @@ test('uses a new idempotency key after the platform refuses a checkout', async (
     refuseWith('checkout_failed', { transactionId: CHECKOUT.transactionId }),
   );
   const { services } = await renderBondSetup({ callables: { startBondCheckout } });
-  await pressButton('Pay ₦50,000');
+  await pressControl('Pay ₦50,000');
   await saveTopUp(services, { status: 'failed', reason: 'card_blocked' });
 
-  await pressButton('Try again');
-  await pressButton('Pay ₦50,000');
+  await pressControl('Try again');
+  await pressControl('Pay ₦50,000');
 
   const [[firstInput], [secondInput]] = startBondCheckout.mock.calls;
   expect(secondInput.idempotencyKey).not.toBe(firstInput.idempotencyKey);
@@ -208,10 +204,10 @@ test('opens the checkout only after an unconfirmed email is confirmed', async ()
     .fn(() => CHECKOUT)
     .mockImplementationOnce(refuseWith('email_not_confirmed'));
   const { services } = await renderBondSetup({ callables: { startBondCheckout } });
-  await pressButton('Pay ₦50,000');
+  await pressControl('Pay ₦50,000');
   expect(services.checkout.openPage).not.toHaveBeenCalled();
 
-  await pressButton(/Confirm email/i);
+  await pressControl(/Confirm email/i);
 
   expect(services.checkout.openPage).toHaveBeenCalledWith(CHECKOUT.checkoutUrl);
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
+import { pressControl } from '../../../../tests/screens/controls';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { refuseWith } from '../../../../tests/screens/services';
 import { CodesScreen } from '../CodesScreen';
@@ -17,10 +18,6 @@ function renderWithCode(overrides, options) {
     ...overrides,
   };
   return renderScreen(CodesScreen, { collections: { codes: [code] }, ...options });
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('shows a skeleton while loading', async () => {
@@ -52,7 +49,7 @@ test('shows a code past its expiry time as expired before the job has run', asyn
 test('shares an invitation that contains the code', async () => {
   const { services } = await renderWithCode();
 
-  pressButton('Share');
+  await pressControl('Share');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('K7QM 4XPD'));
 });
@@ -74,8 +71,8 @@ test('disables creation while offline', async () => {
 test('explains a refused revocation', async () => {
   await renderWithCode({}, { callables: { revokeClusterCode: refuseWith('code_exhausted') } });
 
-  pressButton('Revoke');
-  pressButton('Revoke code');
+  await pressControl('Revoke');
+  await pressControl('Revoke code');
 
   expect(await screen.findByText('This code is already used up.')).toBeOnTheScreen();
 });

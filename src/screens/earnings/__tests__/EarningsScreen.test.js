@@ -1,21 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns';
+import { pressControl } from '../../../../tests/screens/controls';
+import { buildDayTotal } from '../../../../tests/screens/periodTotals';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { EarningsScreen } from '../EarningsScreen';
 
 // A Wednesday in Africa/Lagos.
 const NOW = new Date('2026-04-08T11:00:00Z');
-
-function buildDayTotal(startDate, earnedAmount) {
-  return {
-    id: startDate,
-    scope: 'cluster',
-    period: 'day',
-    startDate,
-    earnedAmount,
-    jobsCompleted: 1,
-  };
-}
 
 function buildMemberTotal(memberName, earnedAmount) {
   const week = { scope: 'member', period: 'week', startDate: '2026-04-06' };
@@ -39,10 +30,10 @@ function buildEarning(taskTitle, verificationTime, status = 'pending') {
 }
 
 const DAY_TOTALS = [
-  buildDayTotal('2026-03-31', 40_000),
-  buildDayTotal('2026-04-05', 20_000),
-  buildDayTotal('2026-04-06', 100_000),
-  buildDayTotal('2026-04-08', 55_000),
+  buildDayTotal('2026-03-31', { earnedAmount: 40_000, jobsCompleted: 1 }),
+  buildDayTotal('2026-04-05', { earnedAmount: 20_000, jobsCompleted: 1 }),
+  buildDayTotal('2026-04-06', { earnedAmount: 100_000, jobsCompleted: 1 }),
+  buildDayTotal('2026-04-08', { earnedAmount: 55_000, jobsCompleted: 1 }),
 ];
 
 function renderEarnings(collections, options) {
@@ -53,10 +44,6 @@ function renderEarnings(collections, options) {
   });
 }
 
-function press(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 test.each([
   ['Day', '8 April 2026', '₦550'],
   ['Week', '6 Apr – 12 Apr 2026', '₦1,550'],
@@ -64,7 +51,7 @@ test.each([
 ])('totals the current period of the %s view', async (periodName, expectedTitle, expectedTotal) => {
   await renderEarnings();
 
-  await press('tab', periodName);
+  await pressControl(periodName, 'tab');
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.getAllByText(/^₦/)[0]).toHaveTextContent(expectedTotal);
@@ -73,7 +60,7 @@ test.each([
 test('totals an earlier week that spans two months', async () => {
   await renderEarnings();
 
-  await press('button', 'Previous week');
+  await pressControl('Previous week');
 
   expect(screen.getByText('₦600')).toBeOnTheScreen();
 });
@@ -88,16 +75,16 @@ test('offers no period after today or before the account existed', async () => {
 test('shows the amount of a tapped bar', async () => {
   await renderEarnings();
 
-  await press('radio', '8 April: ₦550');
+  await pressControl('8 April: ₦550', 'radio');
 
   expect(screen.getByText('₦550')).toBeOnTheScreen();
 });
 
 test('changes the day when a bar is tapped in the day view', async () => {
   await renderEarnings();
-  await press('tab', 'Day');
+  await pressControl('Day', 'tab');
 
-  await press('radio', '6 April: ₦1,000');
+  await pressControl('6 April: ₦1,000', 'radio');
 
   expect(screen.getByText('6 April 2026')).toBeOnTheScreen();
 });
@@ -111,7 +98,7 @@ test('splits the entries at midnight in the time zone of the cluster', async () 
   });
   expect(screen.getByText(/day task/)).toHaveTextContent('Monday task');
 
-  await press('button', 'Previous week');
+  await pressControl('Previous week');
 
   expect(screen.getByText(/day task/)).toHaveTextContent('Sunday task');
 });
@@ -121,7 +108,7 @@ test('shows the value, rate and availability time of an entry, and opens its tas
     earnings: [buildEarning('task-1', '2026-04-08T10:40:00Z')],
   });
 
-  await press('button', /task-1/);
+  await pressControl(/task-1/);
 
   expect(screen.getByText('Halima Musa · ₦1,500 × 1.8%')).toBeOnTheScreen();
   expect(screen.getByText(/Pending · available Sat,? 11:40/)).toBeOnTheScreen();
@@ -135,7 +122,7 @@ test('lists the top five members, and the others on request', async () => {
   await renderEarnings({ periodTotals });
   expect(screen.queryByText('Member 6')).toBeNull();
 
-  await press('button', 'Show more members');
+  await pressControl('Show more members');
 
   expect(screen.getByText('Member 6')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addPeriods, getLocalDate, getPeriodStart } from '@vouchline/domain/periods';
 import sumBy from 'lodash/sumBy';
+import { pressControl } from '../../../../tests/screens/controls';
 import { buildMember } from '../../../../tests/screens/members';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { refuseWith } from '../../../../tests/screens/services';
@@ -8,10 +9,6 @@ import { usePreferenceStore } from '../../../stores/preferenceStore';
 import { useQueryStore } from '../../../stores/queryStore';
 import { MemberDetailScreen } from '../MemberDetailScreen';
 import { MembersScreen } from '../MembersScreen';
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 async function renderMember(overrides, options) {
   const result = await renderScreen(MemberDetailScreen, {
@@ -67,7 +64,7 @@ describe('list', () => {
     await renderScreen(MembersScreen, { collections: { members }, params: { role: 'agent' } });
     fireEvent.changeText(screen.getByLabelText('Search by name or phone'), 'chidi');
 
-    await pressButton('Clear filters');
+    await pressControl('Clear filters');
 
     expect(screen.getByText('2 members')).toBeOnTheScreen();
   });
@@ -143,7 +140,7 @@ describe('detail', () => {
     const contact = { [methodName]: jest.fn(async () => {}) };
     await renderMember({}, { services: { contact } });
 
-    await pressButton(label);
+    await pressControl(label);
 
     expect(contact[methodName]).toHaveBeenCalledWith('+2348030000142');
   });
@@ -152,7 +149,7 @@ describe('detail', () => {
     const openDialer = jest.fn().mockRejectedValue(new Error('no handler for scheme=tel'));
     await renderMember({}, { services: { contact: { openDialer } } });
 
-    await pressButton('Call');
+    await pressControl('Call');
 
     expect(screen.getByText(/Their number is \+2348030000142/)).toBeOnTheScreen();
   });
@@ -168,7 +165,7 @@ describe('status change', () => {
   test('states the consequences of a suspension', async () => {
     await renderMember({ liveTaskCount: 1 });
 
-    await pressButton('Suspend or remove');
+    await pressControl('Suspend or remove');
 
     expect(
       screen.getByText(/₦30,000 of your capacity is freed. Their live task/),
@@ -177,7 +174,7 @@ describe('status change', () => {
 
   test('states that a removal is final', async () => {
     await renderMember();
-    await pressButton('Suspend or remove');
+    await pressControl('Suspend or remove');
 
     fireEvent.press(screen.getByRole('tab', { name: 'Remove' }));
 
@@ -188,7 +185,7 @@ describe('status change', () => {
     const bond = { usedCapacity: 45_000_000 };
     const { onNavigate } = await renderMember({ status: 'suspended' }, { bond });
 
-    await pressButton('Top up');
+    await pressControl('Top up');
 
     expect(screen.getByRole('button', { name: 'Reinstate' })).toBeDisabled();
     expect(onNavigate).toHaveBeenCalledWith('TopUp', { amount: 1_000_000 });
@@ -198,7 +195,7 @@ describe('status change', () => {
     const manager = { status: 'restricted' };
     const { onNavigate } = await renderMember({ status: 'suspended' }, { manager });
 
-    await pressButton('Top up');
+    await pressControl('Top up');
 
     expect(onNavigate).toHaveBeenCalledWith('TopUp', { amount: 1 });
   });
@@ -207,9 +204,9 @@ describe('status change', () => {
     const callables = { reinstateMember: refuseWith('member_removed') };
     await renderMember({ status: 'suspended' }, { callables });
 
-    await pressButton('Reinstate');
+    await pressControl('Reinstate');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Returned the parcel');
-    await pressButton('Reinstate member');
+    await pressControl('Reinstate member');
 
     expect(screen.getByText('This member has already been removed.')).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { EMPTY_FIGURES } from '@vouchline/domain/taskFigures';
 import { subDays } from 'date-fns';
+import { buildMember } from '../../../../tests/screens/members';
+import { buildDayTotal } from '../../../../tests/screens/periodTotals';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { rankMembers } from '../memberRanking';
 import { ReliabilityScreen } from '../ReliabilityScreen';
@@ -9,12 +10,8 @@ const NOW = new Date('2026-06-30T12:00:00Z');
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
-function buildDayTotal(startDate, figures) {
-  return { id: startDate, scope: 'cluster', period: 'day', startDate, ...figures };
-}
-
-function buildMember(name, fields) {
-  return { id: name, name, status: 'active', lastActiveAt: NOW, ...EMPTY_FIGURES, ...fields };
+function buildNamedMember(name, fields) {
+  return buildMember({ id: name, name, lastActiveAt: NOW, ...fields });
 }
 
 function renderReliability(periodTotals, members) {
@@ -51,7 +48,7 @@ test('shows no score under five closed tasks', async () => {
 test('opens a member who lowers the score', async () => {
   const { onNavigate } = await renderReliability(
     [buildDayTotal('2026-06-30', { jobsCompleted: 20 })],
-    [buildMember('Tunde', { jobsCompleted: 3, rejectedCount: 2 })],
+    [buildNamedMember('Tunde', { jobsCompleted: 3, rejectedCount: 2 })],
   );
 
   fireEvent.press(await screen.findByText('Tunde'));
@@ -61,11 +58,11 @@ test('opens a member who lowers the score', async () => {
 
 test('ranks scored members who were active in the window by distance from the cluster', () => {
   const members = [
-    buildMember('below', { jobsCompleted: 7, rejectedCount: 3 }),
-    buildMember('lowest', { jobsCompleted: 5, rejectedCount: 5 }),
-    buildMember('above', { jobsCompleted: 10 }),
-    buildMember('unscored', { rejectedCount: 4 }),
-    buildMember('inactive', { rejectedCount: 9, lastActiveAt: subDays(NOW, 31) }),
+    buildNamedMember('below', { jobsCompleted: 7, rejectedCount: 3 }),
+    buildNamedMember('lowest', { jobsCompleted: 5, rejectedCount: 5 }),
+    buildNamedMember('above', { jobsCompleted: 10 }),
+    buildNamedMember('unscored', { rejectedCount: 4 }),
+    buildNamedMember('inactive', { rejectedCount: 9, lastActiveAt: subDays(NOW, 31) }),
   ];
 
   const ranking = rankMembers(members, { clusterScore: 90, startTime: subDays(NOW, 30) });

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
+import { pressControl } from '../../../../tests/screens/controls';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { refuseWith } from '../../../../tests/screens/services';
 import { getPresetRange } from '../reportRange';
@@ -35,20 +36,16 @@ function renderReports({ reports = [], callables, services, ...options } = {}) {
   });
 }
 
-function pressControl(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 async function renderList(report, options) {
   const result = await renderReports({ reports: [buildReport(report)], ...options });
-  await pressControl('tab', 'Your reports');
+  await pressControl('Your reports', 'tab');
   return result;
 }
 
 async function pickRange({ datePicker }, { from, to }) {
-  await pressControl('button', /^First day/);
+  await pressControl(/^First day/);
   act(() => datePicker.openDialog.mock.lastCall[0].onChange(from));
-  await pressControl('button', /^Last day/);
+  await pressControl(/^Last day/);
   act(() => datePicker.openDialog.mock.lastCall[0].onChange(to));
 }
 
@@ -70,9 +67,9 @@ test('requests the selected type for a range of 366 days', async () => {
   const { services } = await renderReports();
   const range = { from: '2025-01-01', to: '2026-01-01' };
 
-  await pressControl('radio', /Wallet statement/);
+  await pressControl(/Wallet statement/, 'radio');
   await pickRange(services, range);
-  await pressControl('button', 'Create report');
+  await pressControl('Create report');
 
   const expectedInput = expect.objectContaining({ type: 'statement', ...range });
   expect(services.callFunction).toHaveBeenCalledWith('createReport', expectedInput);
@@ -99,7 +96,7 @@ test('shows the progress of a queued report', async () => {
 
 test('shares the requested report once, when it becomes ready', async () => {
   const { services } = await renderReports();
-  await pressControl('button', 'Create report');
+  await pressControl('Create report');
   await saveReport(services, { status: 'queued' });
   expect(services.files.shareReport).not.toHaveBeenCalled();
 
@@ -113,7 +110,7 @@ test('shares the requested report once, when it becomes ready', async () => {
 
 test('says that a range is empty and shares nothing', async () => {
   const { services } = await renderReports();
-  await pressControl('button', 'Create report');
+  await pressControl('Create report');
 
   await saveReport(services, { rowCount: 0 });
 
@@ -132,7 +129,7 @@ test('shares an earlier report only on request', async () => {
   const { services } = await renderList();
   expect(services.files.shareReport).not.toHaveBeenCalled();
 
-  await pressControl('button', 'Share file');
+  await pressControl('Share file');
 
   expect(services.files.shareReport).toHaveBeenCalledTimes(1);
 });
@@ -143,7 +140,7 @@ test.each([
 ])('requests %s report again with the same input', async (description, report, buttonName) => {
   const { services } = await renderList(report);
 
-  await pressControl('button', buttonName);
+  await pressControl(buttonName);
 
   const expectedInput = expect.objectContaining({ type: 'activity', ...RANGE });
   expect(services.callFunction).toHaveBeenCalledWith('createReport', expectedInput);
@@ -152,7 +149,7 @@ test.each([
 test('explains a refused download', async () => {
   await renderList({}, { callables: { getReportUrl: refuseWith('report_expired') } });
 
-  await pressControl('button', 'Share file');
+  await pressControl('Share file');
 
   expect(screen.getByText('This report has expired. Create it again.')).toBeOnTheScreen();
 });
@@ -161,7 +158,7 @@ test('reports a failed download and allows another attempt', async () => {
   const files = { downloadReport: () => Promise.reject(new Error('disk full')) };
   await renderList({}, { services: { files } });
 
-  await pressControl('button', 'Share file');
+  await pressControl('Share file');
 
   expect(screen.getByText(/^We couldn’t save the file/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share file' })).toBeEnabled();

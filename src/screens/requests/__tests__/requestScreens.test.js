@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
+import { pressControl } from '../../../../tests/screens/controls';
 import { buildRequest, renderRequest } from '../../../../tests/screens/requests';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { refuseWith } from '../../../../tests/screens/services';
@@ -7,12 +8,8 @@ import { RequestsScreen } from '../RequestsScreen';
 
 const REASON = 'I do not know this person';
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-async function typeDeclineReason(reason) {
-  await pressButton('Decline');
+async function enterDeclineReason(reason) {
+  await pressControl('Decline');
   fireEvent.changeText(screen.getByLabelText('Reason'), reason);
 }
 
@@ -42,7 +39,7 @@ describe('list', () => {
   test('offers a new code when no request is pending', async () => {
     const { onNavigate } = await renderScreen(RequestsScreen);
 
-    await pressButton('Create a code');
+    await pressControl('Create a code');
 
     expect(onNavigate).toHaveBeenCalledWith('Codes', { isCreating: true });
   });
@@ -81,7 +78,7 @@ describe('detail', () => {
   test('links an approved request to its member', async () => {
     const { onNavigate } = await renderRequest({ status: 'approved', memberId: 'member-1' });
 
-    await pressButton('View member');
+    await pressControl('View member');
 
     expect(onNavigate).toHaveBeenCalledWith('MemberDetail', { memberId: 'member-1' });
   });
@@ -104,7 +101,7 @@ describe('approval', () => {
   test('opens the exact top-up that makes the member fit', async () => {
     const { onNavigate } = await renderRequest({}, { bond: { usedCapacity: 45_000_000 } });
 
-    await pressButton('Top up');
+    await pressControl('Top up');
 
     expect(screen.getByText(/Top up your bond by ₦10,714.29 to approve/)).toBeOnTheScreen();
     expect(onNavigate).toHaveBeenCalledWith('TopUp', { amount: 1_071_429 });
@@ -113,7 +110,7 @@ describe('approval', () => {
   test('opens the bond release that blocks it', async () => {
     const { onNavigate } = await renderRequest({}, { bond: { status: 'release_requested' } });
 
-    await pressButton('Review');
+    await pressControl('Review');
 
     expect(onNavigate).toHaveBeenCalledWith('BondRelease', undefined);
   });
@@ -121,7 +118,7 @@ describe('approval', () => {
   test('states the limit and the share before it is confirmed', async () => {
     await renderRequest();
 
-    await pressButton('Approve');
+    await pressControl('Approve');
 
     expect(screen.getByText('₦30,000 operating limit')).toBeOnTheScreen();
     expect(screen.getByText('You earn 5%')).toBeOnTheScreen();
@@ -136,8 +133,8 @@ describe('decline', () => {
     const declineRequest = jest.fn();
     await renderRequest({}, { callables: { declineRequest } });
 
-    await typeDeclineReason(reason);
-    await pressButton('Decline request');
+    await enterDeclineReason(reason);
+    await pressControl('Decline request');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(declineRequest).not.toHaveBeenCalled();
@@ -147,8 +144,8 @@ describe('decline', () => {
     const declineRequest = jest.fn();
     const { onNavigate } = await renderRequest({}, { callables: { declineRequest } });
 
-    await typeDeclineReason(`  ${REASON}\n`);
-    await pressButton('Decline request');
+    await enterDeclineReason(`  ${REASON}\n`);
+    await pressControl('Decline request');
 
     expect(declineRequest).toHaveBeenCalledWith(expect.objectContaining({ reason: REASON }));
     expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Requests' });
@@ -157,8 +154,8 @@ describe('decline', () => {
   test('keeps the reason after a failed call', async () => {
     await renderRequest({}, { callables: { declineRequest: refuseWith('rate_limited') } });
 
-    await typeDeclineReason(REASON);
-    await pressButton('Decline request');
+    await enterDeclineReason(REASON);
+    await pressControl('Decline request');
 
     expect(screen.getByText(/Too many tries/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue(REASON);
@@ -166,10 +163,10 @@ describe('decline', () => {
 
   test('asks before closing with a typed reason, and can keep it', async () => {
     await renderRequest();
-    await typeDeclineReason(REASON);
+    await enterDeclineReason(REASON);
 
-    await pressButton('Close');
-    await pressButton('Keep writing');
+    await pressControl('Close');
+    await pressControl('Keep writing');
 
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue(REASON);
     expect(screen.getByText('25/300')).toBeOnTheScreen();
@@ -214,14 +211,14 @@ describe('images', () => {
       .mockImplementationOnce(refuseWith('rate_limited'));
     await renderRequest({}, { callables: { getKycImageUrls } });
 
-    await pressButton(/^Selfie.*retry/);
+    await pressControl(/^Selfie.*retry/);
 
     expect(screen.getAllByTestId('signed-image')).toHaveLength(2);
   });
 
   test('open in a viewer that the Android back button closes', async () => {
     await renderRequest();
-    await pressButton('Selfie');
+    await pressControl('Selfie');
 
     fireEvent(screen.getByRole('heading', { name: 'Selfie' }), 'requestClose');
 

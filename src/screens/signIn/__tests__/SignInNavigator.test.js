@@ -31,6 +31,40 @@ async function submitPhone(text = '0803 000 0142') {
   await pressControl('Send code');
 }
 
+describe('keyboard and autofill', () => {
+  function getFieldProps(label) {
+    return screen.getByLabelText(label).props;
+  }
+
+  test('of the phone number and its code', async () => {
+    await renderSignIn();
+    expect(getFieldProps('Phone number')).toMatchObject({ inputMode: 'tel', autoComplete: 'tel' });
+
+    await submitPhone();
+
+    expect(getFieldProps('6-digit code')).toMatchObject({
+      inputMode: 'numeric',
+      autoComplete: 'one-time-code',
+    });
+  });
+
+  test.each([
+    ['I have an account', 'current-password'],
+    ['I’m new', 'new-password'],
+  ])('of the email and password under "%s"', async (mode, autoComplete) => {
+    await renderSignIn();
+    await pressControl('Use a password instead');
+
+    await pressControl(mode, 'tab');
+
+    expect(getFieldProps('Email address')).toMatchObject({
+      inputMode: 'email',
+      autoComplete: 'email',
+    });
+    expect(getFieldProps('Password')).toMatchObject({ secureTextEntry: true, autoComplete });
+  });
+});
+
 describe('address', () => {
   test.each(['0803 000 0142', '+234 (0) 803-000-0142', '2348030000142'])(
     'sends the phone number %p in E.164',

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { MANAGER_ID } from '../../../../tests/screens/account';
+import { enterText, pressControl } from '../../../../tests/screens/controls';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { refuseWith } from '../../../../tests/screens/services';
 import { PayoutAccountScreen } from '../PayoutAccountScreen';
@@ -25,14 +26,6 @@ const PAYOUT_ACCOUNT = {
 
 const PENDING_WITHDRAWAL = { transactionId: 'withdrawal-1', amount: 200_000 };
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-function typeText(label, text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
 describe('Withdraw', () => {
   function renderWithdraw(wallet, options) {
     return renderScreen(WithdrawScreen, {
@@ -43,8 +36,8 @@ describe('Withdraw', () => {
   }
 
   async function reviewWholeBalance() {
-    await pressButton('Withdraw all');
-    await pressButton('Review withdrawal');
+    await pressControl('Withdraw all');
+    await pressControl('Review withdrawal');
   }
 
   test.each([
@@ -53,8 +46,8 @@ describe('Withdraw', () => {
   ])('refuses "%s" with a message that names the limit', async (text, expectedMessage) => {
     await renderWithdraw();
 
-    await typeText('Amount', text);
-    await pressButton('Review withdrawal');
+    await enterText('Amount', text);
+    await pressControl('Review withdrawal');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.queryByText('Check and confirm')).toBeNull();
@@ -65,7 +58,7 @@ describe('Withdraw', () => {
     await reviewWholeBalance();
     expect(services.callFunction).not.toHaveBeenCalled();
 
-    await pressButton('Withdraw ₦3,000.50');
+    await pressControl('Withdraw ₦3,000.50');
 
     expect(services.callFunction).toHaveBeenCalledWith(
       'requestWithdrawal',
@@ -99,7 +92,7 @@ describe('Withdraw', () => {
     await renderWithdraw({}, { callables: { requestWithdrawal } });
     await reviewWholeBalance();
 
-    await pressButton('Withdraw ₦3,000.50');
+    await pressControl('Withdraw ₦3,000.50');
 
     expect(screen.getByText('You can withdraw up to ₦300.')).toBeOnTheScreen();
   });
@@ -135,16 +128,16 @@ describe('Withdraw', () => {
 describe('Payout account', () => {
   async function submitAccount(linkPayoutAccount, accountNumber) {
     await renderScreen(PayoutAccountScreen, { callables: { linkPayoutAccount } });
-    await pressButton(/^Bank or provider/);
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: /Harbour Bank/ })));
-    await typeText('Account number', accountNumber);
-    await pressButton('Link account');
+    await pressControl(/^Bank or provider/);
+    await pressControl(/Harbour Bank/, 'radio');
+    await enterText('Account number', accountNumber);
+    await pressControl('Link account');
   }
 
   test('names each missing field', async () => {
     await renderScreen(PayoutAccountScreen);
 
-    await pressButton('Link account');
+    await pressControl('Link account');
 
     expect(screen.getByText('Choose your bank or provider.')).toBeOnTheScreen();
     expect(screen.getByText('Enter the number.')).toBeOnTheScreen();
@@ -163,7 +156,7 @@ describe('Payout account', () => {
       .mockImplementationOnce(refuseWith('recent_sign_in_required'));
     await submitAccount(linkPayoutAccount, '0123-45 4417');
 
-    await pressButton(/Confirm identity/i);
+    await pressControl(/Confirm identity/i);
 
     expect(linkPayoutAccount).toHaveBeenLastCalledWith(
       expect.objectContaining({ providerCode: 'harbour-bank', accountNumber: '0123454417' }),

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../tests/screens/controls';
 import { renderScreen } from '../../../../tests/screens/renderScreen';
 import { BondReleaseScreen } from '../../bond/BondReleaseScreen';
 import { TransactionScreen } from '../TransactionScreen';
@@ -24,10 +25,6 @@ const PENALTY = {
   memberName: 'Tunde Bakare',
 };
 
-function press(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 describe('Wallet', () => {
   test.each([
     ['loading', () => screen.getByLabelText('Loading')],
@@ -46,7 +43,7 @@ describe('Wallet', () => {
     });
     expect(screen.getByText('₦86,400')).toBeOnTheScreen();
 
-    await press('switch', 'Hide amounts');
+    await pressControl('Hide amounts', 'switch');
 
     expect(screen.queryByText(/₦/)).toBeNull();
   });
@@ -66,7 +63,7 @@ describe('Wallet', () => {
   test('filters the transactions by type', async () => {
     await renderScreen(WalletScreen, { collections: { walletTxns: [CREDIT, PENALTY] } });
 
-    await press('radio', 'Penalties');
+    await pressControl('Penalties', 'radio');
 
     expect(screen.getByText('−₦5,000')).toBeOnTheScreen();
     expect(screen.queryByText('+₦190')).toBeNull();
@@ -74,9 +71,9 @@ describe('Wallet', () => {
 
   test('offers to clear a filter that matches nothing', async () => {
     await renderScreen(WalletScreen, { collections: { walletTxns: [CREDIT] } });
-    await press('radio', 'Withdrawals');
+    await pressControl('Withdrawals', 'radio');
 
-    await press('button', 'Show all');
+    await pressControl('Show all');
 
     expect(screen.getByText('+₦190')).toBeOnTheScreen();
   });
@@ -87,7 +84,7 @@ describe('Wallet', () => {
       bond: { status: 'forfeited_partial', amount: 200_000, usedCapacity: 1_000_000 },
     });
 
-    await press('button', 'Top up ₦1,333.34');
+    await pressControl('Top up ₦1,333.34');
 
     expect(onNavigate).toHaveBeenCalledWith('TopUp', { amount: 133_334 });
   });
@@ -104,7 +101,7 @@ describe('Wallet', () => {
   ])('links a %s bond to its next step', async (status, buttonName, expectedRoute) => {
     const { onNavigate } = await renderScreen(WalletScreen, { bond: { status } });
 
-    await press('button', buttonName);
+    await pressControl(buttonName);
 
     expect(onNavigate).toHaveBeenCalledWith(expectedRoute, undefined);
   });
@@ -121,7 +118,7 @@ describe('Receipt', () => {
   test('shows the reason of a penalty and opens its member', async () => {
     const { onNavigate } = await renderReceipt(PENALTY);
 
-    await press('button', /Tunde Bakare/);
+    await pressControl(/Tunde Bakare/);
 
     expect(screen.getByText('Parcel lost')).toBeOnTheScreen();
     expect(onNavigate).toHaveBeenCalledWith('MemberDetail', { memberId: 'member-1' });
@@ -163,7 +160,7 @@ describe('Bond release', () => {
       callables: { cancelBondRelease: () => ({}) },
     });
 
-    await press('button', 'Cancel request');
+    await pressControl('Cancel request');
 
     expect(screen.getByText('Request cancelled. Your bond stays in place.')).toBeOnTheScreen();
   });
