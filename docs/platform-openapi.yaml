@@ -117,7 +117,7 @@ paths:
                   providerRef: { type: string, maxLength: 200 }
         '422':
           $ref: '#/components/responses/Error'
-          description: Refused for good; no money has moved or will move.
+          description: A final refusal, with a PaymentFailureReason; no money has moved or will move.
 
   /payouts:
     post:
@@ -146,9 +146,10 @@ paths:
                 required: [providerRef]
                 properties:
                   providerRef: { type: string, maxLength: 200 }
+        '400': { description: The request is invalid and was not recorded. }
         '422':
           $ref: '#/components/responses/Error'
-          description: Refused for good; no money has moved or will move.
+          description: A final refusal, with a PaymentFailureReason; no money has moved or will move.
 
   /payments/{transactionId}:
     get:
@@ -331,6 +332,7 @@ components:
     PaymentFailureReason:
       type: [string, 'null']
       maxLength: 300
+      description: payment_declined, checkout_expired, or a sentence for the manager.
       examples: [payment_declined, checkout_expired]
     PaymentRequest:
       type: object
