@@ -7,7 +7,7 @@ import { Column } from './Layout';
 import { QueryState } from './QueryState';
 import { GroupedRow } from './RowGroup';
 import { SectionLabel } from './SectionLabel';
-import { SkeletonRows } from './Skeleton';
+import { SkeletonCards, SkeletonRows } from './Skeleton';
 
 // Anchoring keeps rows still while the list is scrolled; at the top, a new first row is revealed.
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: 24 };
@@ -39,8 +39,8 @@ export function QueryList({
   items = query.data,
   header,
   emptyState,
-  skeleton = <SkeletonRows />,
   isGrouped = false,
+  skeleton = isGrouped ? <SkeletonRows /> : <SkeletonCards />,
   getSectionTitle,
   renderItem,
   ...listProps

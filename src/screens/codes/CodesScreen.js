@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
-import { SkeletonBlock } from '../../components/Skeleton';
 import { useCodeList } from '../../hooks/useCodes';
 import { CodeCard } from './CodeCard';
 import { NewCodeSheet } from './NewCodeSheet';
@@ -30,9 +29,6 @@ export function CodesScreen({ route }) {
     >
       <QueryList
         query={query}
-        skeleton={[160, 160, 104].map((height, index) => (
-          <SkeletonBlock key={index} height={height} />
-        ))}
         emptyState={
           <EmptyState
             icon={Ticket}

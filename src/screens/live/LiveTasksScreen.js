@@ -11,7 +11,6 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
-import { SkeletonBlock } from '../../components/Skeleton';
 import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
@@ -23,7 +22,6 @@ import { LiveTaskCard } from './LiveTaskCard';
 import { StalledThresholdSheet } from './StalledThresholdSheet';
 
 const TICK_INTERVAL_MS = 5000;
-const SKELETON = [0, 1, 2, 3].map((index) => <SkeletonBlock key={index} height={122} />);
 
 function ConnectionBadge({ query }) {
   const { t } = useTranslation('live');
@@ -109,7 +107,6 @@ export function LiveTasksScreen({ navigation, route }) {
         key={filter}
         query={query}
         items={tasksByFilter[filter]}
-        skeleton={SKELETON}
         emptyState={emptyState}
         renderItem={(task) => (
           <LiveTaskCard

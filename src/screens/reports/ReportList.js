@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
-import { SkeletonBlock } from '../../components/Skeleton';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { ReportCard } from './ReportCard';
@@ -25,9 +24,6 @@ export function ReportList({ query, reportExport, onOpenForm }) {
   return (
     <QueryList
       query={query}
-      skeleton={[0, 1, 2].map((index) => (
-        <SkeletonBlock key={index} height={160} />
-      ))}
       emptyState={
         <EmptyState
           icon={FileSpreadsheet}

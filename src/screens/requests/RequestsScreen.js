@@ -8,7 +8,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SkeletonBlock } from '../../components/Skeleton';
 import { useRequestList } from '../../hooks/useRequests';
 import { RequestCard } from './RequestCard';
 
@@ -52,9 +51,6 @@ export function RequestsScreen({ navigation }) {
       <QueryList
         key={listName}
         query={query}
-        skeleton={[0, 1, 2].map((index) => (
-          <SkeletonBlock key={index} height={110} />
-        ))}
         emptyState={
           <EmptyState
             icon={isPendingList ? UserCheck : Archive}
