@@ -37,19 +37,20 @@ function readDocument(snapshot) {
  * `isLiveUpdate` marks a record that arrived after the first confirmed snapshot.
  */
 function createListReader() {
-  const recordsById = new Map();
+  let records = [];
   let hasSynced = false;
   return (snapshot) => {
-    for (const { type, doc: changedDocument } of snapshot.docChanges()) {
-      if (type === 'removed') recordsById.delete(changedDocument.id);
-      else
-        recordsById.set(changedDocument.id, {
-          ...readDocument(changedDocument),
-          isLiveUpdate: hasSynced,
-        });
+    const changes = snapshot.docChanges();
+    if (changes.length > 0) records = [...records];
+    // The indexes of a change assume that the changes before it have been applied.
+    for (const { doc: document, oldIndex, newIndex } of changes) {
+      if (oldIndex >= 0) records.splice(oldIndex, 1);
+      if (newIndex >= 0) {
+        records.splice(newIndex, 0, { ...readDocument(document), isLiveUpdate: hasSynced });
+      }
     }
     hasSynced ||= !snapshot.metadata.fromCache;
-    return snapshot.docs.map(({ id }) => recordsById.get(id));
+    return records;
   };
 }
 
