@@ -23,7 +23,6 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 /** The filters are the route params `role` and `status`, so that Home can open a filtered list. */
 export function MembersScreen({ navigation, route }) {
   const { t } = useTranslation('members');
-  const query = useMemberList();
   const now = useNow();
   const listRef = useRef(null);
   const [text, setText] = useState('');
@@ -33,6 +32,7 @@ export function MembersScreen({ navigation, route }) {
   const setRole = (value) => navigation.setParams({ role: value ?? undefined });
   const status = STATUS_FILTERS.find((value) => value === route.params?.status) ?? null;
   const setStatus = (value) => navigation.setParams({ status: value ?? undefined });
+  const query = useMemberList({ includesAllRemoved: status === 'removed' || text !== '' });
 
   const memberIndex = useMemo(
     () => buildMemberIndex(query.data ?? [], sortOrder),
