@@ -7,6 +7,7 @@ import { firestore } from '../lib/firebase.js';
 import { processRecords } from '../lib/pagination.js';
 
 const PAGE_SIZE = 400;
+const WALLET_CONCURRENCY = 20;
 
 async function findCoveredEntries(transaction, wallet) {
   const query = collections.earnings
@@ -52,5 +53,7 @@ export async function allocatePayouts(managerId) {
 
 export function allocateDuePayouts() {
   const query = collections.wallets.where('isPayoutAllocationDue', '==', true);
-  return processRecords(query, (wallet) => allocatePayouts(wallet.id));
+  return processRecords(query, (wallet) => allocatePayouts(wallet.id), {
+    concurrency: WALLET_CONCURRENCY,
+  });
 }

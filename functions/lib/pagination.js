@@ -1,5 +1,6 @@
 import { toRecord } from '@vouchline/domain/timestamps';
 import { logger } from 'firebase-functions';
+import pMap from 'p-map';
 
 const DEFAULT_PAGE_SIZE = 200;
 
@@ -14,18 +15,23 @@ export async function* iteratePages(query, pageSize = DEFAULT_PAGE_SIZE) {
   }
 }
 
-/** Processes every record in order. One failure does not block the rest; it is thrown at the end. */
-export async function processRecords(query, processRecord) {
+/**
+ * Processes every record, in order unless `concurrency` is above 1. One failure does not block the
+ * rest; it is thrown at the end.
+ */
+export async function processRecords(query, processRecord, { concurrency = 1 } = {}) {
   const errors = [];
-  for await (const records of iteratePages(query)) {
-    for (const record of records) {
-      try {
-        await processRecord(record);
-      } catch (error) {
-        logger.error(`processing failed for record id=${record.id}`, error);
-        errors.push(error);
-      }
+  async function processOrCollectError(record) {
+    try {
+      await processRecord(record);
+    } catch (error) {
+      logger.error(`processing failed for record id=${record.id}`, error);
+      errors.push(error);
     }
+  }
+
+  for await (const records of iteratePages(query)) {
+    await pMap(records, processOrCollectError, { concurrency });
   }
   if (errors.length > 0) throw new AggregateError(errors, `failedRecordCount=${errors.length}`);
 }
