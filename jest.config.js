@@ -32,4 +32,10 @@ function createProject(platform) {
   };
 }
 
-export default { testTimeout: 30_000, projects: [createProject('ios'), createProject('android')] };
+export default {
+  // `npm test` runs the app's and the server's tests at the same time.
+  maxWorkers: '50%',
+  // With an empty cache, the first render of a file also compiles React Native's lazy modules.
+  testTimeout: 120_000,
+  projects: [createProject('ios'), createProject('android')],
+};

@@ -1,7 +1,8 @@
 const NATIVE_MODULES = { testEnvironment: 'node', transform: {} };
 
 export default {
-  testTimeout: 30_000,
+  maxWorkers: '50%',
+  testTimeout: 60_000,
   projects: [
     {
       ...NATIVE_MODULES,

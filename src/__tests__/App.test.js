@@ -35,7 +35,7 @@ function setLaunchLink(url) {
 }
 
 function findHome() {
-  return screen.findByText('Earnings this week', {}, { timeout: 10_000 });
+  return screen.findByText('Earnings this week');
 }
 
 beforeEach(() => setLaunchLink(null));
@@ -44,7 +44,7 @@ afterEach(() => jest.restoreAllMocks());
 test('a link opens its record, with Home underneath', async () => {
   setLaunchLink('vouchline://requests/request-1');
   renderApp({ collections: { requests: [buildRequest({ status: 'expired' })] } });
-  await screen.findByRole('heading', { name: 'Ngozi Okafor' }, { timeout: 10_000 });
+  await screen.findByRole('heading', { name: 'Ngozi Okafor' });
 
   await pressControl('Back');
 
@@ -67,7 +67,7 @@ test('a crash is reported, and the way back does not reopen the link that caused
   setLaunchLink('vouchline://requests/request-1');
   const malformedRequest = buildRequest({ codeId: null });
   const { crashReporter } = renderApp({ collections: { requests: [malformedRequest] } });
-  await screen.findByText('Something went wrong', {}, { timeout: 10_000 });
+  await screen.findByText('Something went wrong');
   expect(crashReporter.recordError.mock.calls[0][0]).toBeInstanceOf(TypeError);
 
   await pressControl('Back to the start');

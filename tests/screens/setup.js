@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 import { i18n } from '../../src/i18n';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';
 import { usePreferenceStore } from '../../src/stores/preferenceStore';
@@ -19,6 +19,8 @@ jest.mock('expo-linking', () => ({
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'NG', decimalSeparator: '.' }],
 }));
+
+configure({ asyncUtilTimeout: 10_000 });
 
 // A missing translation fails the test that renders it.
 i18n.options.parseMissingKeyHandler = (key) => {
