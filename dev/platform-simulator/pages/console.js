@@ -16,6 +16,7 @@ const MS_PER_HOUR = 3_600_000;
 const managerSelect = document.querySelector('#manager');
 let cluster = null;
 let newestManagerId = null;
+let isManagerChosen = false;
 
 function renderList(id, rows) {
   renderRows(document.getElementById(id), rows, runAction);
@@ -53,7 +54,7 @@ function buildManagerOption({ id, displayName, email, phone }) {
 /** Selects an account as soon as it is created. `managers` is ordered newest first. */
 function renderManagers(managers) {
   renderOptions(managerSelect, managers.map(buildManagerOption));
-  if (managers[0]?.id !== newestManagerId) managerSelect.selectedIndex = 0;
+  if (!isManagerChosen && managers[0]?.id !== newestManagerId) managerSelect.selectedIndex = 0;
   newestManagerId = managers[0]?.id;
 }
 
@@ -124,5 +125,8 @@ for (const form of document.forms) {
     submitForm(form);
   });
 }
-managerSelect.addEventListener('change', () => refreshPage().catch(showError));
+managerSelect.addEventListener('change', () => {
+  isManagerChosen = true;
+  refreshPage().catch(showError);
+});
 pollSimulator();
