@@ -51,7 +51,7 @@ function buildManagerOption({ id, displayName, email, phone }) {
   return { value: id, label: [displayName, phone ?? email].filter(Boolean).join(' · ') };
 }
 
-/** Selects an account as soon as it is created. `managers` is ordered newest first. */
+/** Selects each new account until one is chosen. `managers` is ordered newest first. */
 function renderManagers(managers) {
   renderOptions(managerSelect, managers.map(buildManagerOption));
   if (!isManagerChosen && managers[0]?.id !== newestManagerId) managerSelect.selectedIndex = 0;
